@@ -1,0 +1,3 @@
+import type { Ports } from '../../ports';
+
+export const cloudFromEnvironment = (): Ports['cloud'] => null; // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { Network } from '../ports/network';
+
+export const createNetwork = (): Network => ({}); // SCAFFOLD

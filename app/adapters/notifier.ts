@@ -1,0 +1,3 @@
+import type { Notifier } from '../ports/notifier';
+
+export const createNotifier = (): Notifier => ({}); // SCAFFOLD

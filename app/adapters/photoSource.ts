@@ -1,0 +1,3 @@
+import type { PhotoSource } from '../ports/photoSource';
+
+export const createPhotoSource = (): PhotoSource => ({}); // SCAFFOLD

@@ -1,0 +1,3 @@
+import type { Player } from '../ports/player';
+
+export const createPlayer = (): Player => ({}); // SCAFFOLD

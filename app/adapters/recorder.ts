@@ -1,0 +1,3 @@
+import type { Recorder } from '../ports/recorder';
+
+export const createRecorder = (): Recorder => ({}); // SCAFFOLD

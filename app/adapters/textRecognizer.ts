@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '../ports/textRecognizer';
+
+export const createTextRecognizer = (): TextRecognizer => ({}); // SCAFFOLD

@@ -1,0 +1,1 @@
+export type AiService = object; // SCAFFOLD

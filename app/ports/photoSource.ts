@@ -1,0 +1,1 @@
+export type PhotoSource = object; // SCAFFOLD

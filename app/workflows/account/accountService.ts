@@ -1,0 +1,7 @@
+import type { Context, Service } from '../context';
+
+export type AccountService = Service; // SCAFFOLD
+
+export function createAccountService(context: Context): AccountService {
+  return { launch: async () => {}, shutDown: async () => {} };
+}

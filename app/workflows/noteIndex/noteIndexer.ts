@@ -1,0 +1,7 @@
+import type { Context, Service } from '../context';
+
+export type NoteIndexer = Service; // SCAFFOLD
+
+export function createNoteIndexer(context: Context): NoteIndexer {
+  return { launch: async () => {}, shutDown: async () => {} };
+}

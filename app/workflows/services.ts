@@ -1,0 +1,50 @@
+import { type AccountService, createAccountService } from './account/accountService';
+import { type AiQueue, createAiQueue } from './ai/aiQueue';
+import { type Context, openContext, type Service } from './context';
+import { createNoteIndexer, type NoteIndexer } from './noteIndex/noteIndexer';
+import { createPhotoService, type PhotoService } from './photos/photoService';
+import { createPlaybackService, type PlaybackService } from './playback/playbackService';
+import { createRecordingService, type RecordingService } from './recording/recordingService';
+import { createReminderService, type ReminderService } from './reminder/reminderService';
+import { sweepDiscarded, sweepTemporary } from './sweep';
+import type { Ports } from '../ports';
+
+export interface Services extends Context, Service {
+  recording: RecordingService;
+  playback: PlaybackService;
+  photos: PhotoService;
+  account: AccountService;
+  aiQueue: AiQueue;
+  noteIndexer: NoteIndexer;
+  reminder: ReminderService;
+}
+
+/** Opens the library and builds the app's services on it. Nothing is swept unless it opened. */
+export async function openServices(ports: Ports): Promise<Services> {
+  const context = await openContext(ports);
+  await Promise.all([sweepTemporary(context), sweepDiscarded(context)]).catch(console.warn);
+
+  const recording = createRecordingService(context);
+  const account = createAccountService(context);
+  const running = {
+    recording,
+    playback: createPlaybackService(context, recording),
+    photos: createPhotoService(context),
+    account,
+    aiQueue: createAiQueue(context, account),
+    noteIndexer: createNoteIndexer(context),
+    reminder: createReminderService(context),
+  };
+  const all: Service[] = Object.values(running);
+
+  return {
+    ...context,
+    ...running,
+    async launch() {
+      await Promise.all(all.map((service) => service.launch().catch(context.notices.showFailure)));
+    },
+    async shutDown() {
+      for (const service of all) await service.shutDown();
+    },
+  };
+}
