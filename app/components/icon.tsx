@@ -1,0 +1,37 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import type { Tone } from '../constants/colors';
+import { ICON_SIZE } from '../constants/layout';
+import { usePalette } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: keyof typeof ICON_SIZE;
+  tone?: Tone;
+}
+
+/** Decoration: the control around it carries the name. */
+export function Icon({ name, size = 'row', tone = 'text' }: Props): ReactElement {
+  return <Ionicons name={name} size={ICON_SIZE[size]} color={usePalette()[tone]} aria-hidden />;
+}
+
+const MATERIAL_NAMES: Record<string, IconName> = {
+  check: 'checkmark',
+  'clock-outline': 'time-outline',
+  'keyboard-outline': 'keypad-outline',
+};
+
+/** Draws the icons that Paper asks for by their Material names, so that one icon set ships. */
+export function paperIcon({
+  name,
+  size,
+  color,
+}: {
+  name: string;
+  size: number;
+  color?: string;
+}): ReactElement {
+  return <Ionicons name={MATERIAL_NAMES[name] ?? (name as IconName)} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,42 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { paperIcon } from '../components/icon';
+import { NoticeBar } from '../screens/shared/noticeBar';
+import type { Routes } from '../screens/shared/routes';
+import { usePreference } from '../store/services';
+import { THEMES } from '../theme';
+import { RootStack } from './stack';
+import { useReminderOpening } from './useReminderOpening';
+
+const PAPER_SETTINGS = { icon: paperIcon };
+
+export function Shell(): ReactElement {
+  const [chosen] = usePreference('theme');
+  const system = useColorScheme();
+  const theme = (chosen === 'system' ? system : chosen) === 'dark' ? THEMES.dark : THEMES.light;
+  const navigation = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+
+  useReminderOpening(ready ? navigation : null);
+  useEffect(() => void setBackgroundColorAsync(theme.palette.page), [theme]);
+
+  // Paper is inside the container, so that what its portals hold can navigate.
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme.navigation}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <RootStack />
+        <NoticeBar />
+      </PaperProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ScreenTable } from '../shared/routes';
+import { LinkScreen } from './linkScreen';
+import { AskScreen } from './askScreen';
+import { ProcessScreen } from './processScreen';
+
+export type AiRoutes = {
+  Link: undefined;
+  Ask: undefined;
+  Process: { noteId: string };
+};
+
+export const aiScreens: ScreenTable<AiRoutes> = {
+  Link: () => LinkScreen,
+  Ask: () => AskScreen,
+  Process: () => ProcessScreen,
+};

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal, Snackbar } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { Button } from '../../components/button';
+import { Text } from '../../components/text';
+import { CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
+import { useServices } from '../../store/services';
+import { useAction } from '../../store/useAction';
+import { layout } from '../../styles';
+
+/** Clear of the tab bar and of docked controls. */
+const LIFT = 84;
+
+/** Long enough to read it, and to reach its action. */
+const durationOf = (message: string, hasAction: boolean): number =>
+  Math.max(hasAction ? 7000 : 3000, message.length * 70);
+
+export function NoticeBar(): ReactElement | null {
+  const { notices } = useServices();
+  const notice = useStore(notices.store, ({ current }) => current);
+  const act = useAction(async () => {
+    notices.dismiss();
+    await notice?.action?.run();
+  });
+  if (!notice) return null;
+
+  const { id, message, action } = notice;
+  return (
+    <Portal key={id}>
+      <Snackbar
+        visible
+        duration={durationOf(message, Boolean(action))}
+        onDismiss={notices.dismiss}
+        wrapperStyle={styles.place}
+        style={styles.bar}
+      >
+        <View style={layout.row}>
+          <Text variant="secondary" tone="page" role="alert" style={layout.fill}>
+            {message}
+          </Text>
+          {action && (
+            <Button kind="text" tone="page" label={action.label} onPress={act.run} style={styles.action} />
+          )}
+        </View>
+      </Snackbar>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { bottom: LIFT, alignSelf: 'center', maxWidth: CONTENT_WIDTH },
+  bar: { marginHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
+  action: { marginVertical: -SPACE.md, marginRight: -SPACE.md },
+});
