@@ -1,0 +1,3 @@
+import type { Notifier } from '../../app/ports/notifier';
+
+export const createBrowserNotifier = (): Notifier => ({}); // SCAFFOLD

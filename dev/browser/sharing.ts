@@ -1,0 +1,3 @@
+import type { Sharing } from '../../app/ports/sharing';
+
+export const createBrowserSharing = (): Sharing => ({}); // SCAFFOLD

@@ -1,0 +1,31 @@
+import { createMediaStore } from '../../app/adapters/mediaStore';
+import type { Ports } from '../../app/ports';
+import { createBrowserAudioCutter } from './audioCutter';
+import { createBrowserDatabases } from './databases';
+import { createBrowserFileStore } from './fileStore';
+import { createBrowserNotifier } from './notifier';
+import { createBrowserRecorder } from './recorder';
+import { createBrowserSharing } from './sharing';
+import { createBrowserTextRecognizer } from './textRecognizer';
+import { download } from './download';
+
+/** Replaces only the adapters that cannot run in a browser. */
+export function withBrowserStandIns(phone: Ports): Ports {
+  const files = createBrowserFileStore();
+  return {
+    ...phone,
+    databases: createBrowserDatabases(),
+    files,
+    media: createMediaStore(files),
+    recorder: createBrowserRecorder(files),
+    audioCutter: createBrowserAudioCutter(files),
+    textRecognizer: createBrowserTextRecognizer(),
+    notifier: createBrowserNotifier(),
+    sharing: createBrowserSharing(),
+    device: {
+      ...phone.device,
+      openSettings: async () => alert('In a browser, permissions are behind the icon beside the address.'),
+      shareText: async (text) => download(URL.createObjectURL(new Blob([text])), 'Sundayleaf.txt'),
+    },
+  };
+}

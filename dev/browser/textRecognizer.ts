@@ -1,0 +1,3 @@
+import type { TextRecognizer } from '../../app/ports/textRecognizer';
+
+export const createBrowserTextRecognizer = (): TextRecognizer => ({}); // SCAFFOLD

@@ -1,0 +1,3 @@
+import { serveProductionSite } from '../../../dev/scripts/productionSite';
+
+void serveProductionSite();
