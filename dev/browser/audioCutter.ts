@@ -1,4 +1,4 @@
 import type { FileStore } from '../../app/ports/fileStore';
 import type { AudioCutter } from '../../app/ports/audioCutter';
 
-export const createBrowserAudioCutter = (files: FileStore): AudioCutter => ({}); // SCAFFOLD
+export const createBrowserAudioCutter = (files: FileStore): AudioCutter => ({ cut: async () => null }); // SCAFFOLD
