@@ -28,7 +28,7 @@ export function createPhonePorts(cloud: Ports['cloud']): Ports {
     audioCutter: createAudioCutter(files),
     player: createPlayer(),
     filePicker: createFilePicker(),
-    photoSource: createPhotoSource(),
+    photoSource: createPhotoSource(files),
     textRecognizer: createTextRecognizer(),
     notifier: createNotifier(),
     sharing: createSharing(),

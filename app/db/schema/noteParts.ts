@@ -29,3 +29,4 @@ export const playbackPositions = sqliteTable('playback_positions', {
 });
 
 export type Attachment = typeof attachments.$inferSelect;
+export type AudioMark = typeof audioMarks.$inferSelect;

@@ -1,0 +1,3 @@
+import { type Action, useAction } from '../../store/useAction';
+
+export const useWriteNote = (): Action<[]> => useAction(async () => {}); // SCAFFOLD
