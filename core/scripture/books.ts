@@ -70,7 +70,12 @@ const NAMES = {
 } as const;
 
 export type BookCode = keyof typeof NAMES;
-export type Testament = 'old' | 'new';
+
+export const TESTAMENTS = ['old', 'new'] as const;
+
+export type Testament = (typeof TESTAMENTS)[number];
+
+export const TESTAMENT_NAMES: Record<Testament, string> = { old: 'Old Testament', new: 'New Testament' };
 
 /** USFM codes, in canonical order. */
 export const BOOK_CODES = Object.keys(NAMES) as [BookCode, ...BookCode[]];
@@ -84,6 +89,9 @@ export const bookNumber = (book: BookCode): number => BOOK_CODES.indexOf(book) +
 
 export const testamentOf = (book: BookCode): Testament =>
   bookNumber(book) < bookNumber('MAT') ? 'old' : 'new';
+
+export const booksOf = (testament: Testament): BookCode[] =>
+  BOOK_CODES.filter((book) => testamentOf(book) === testament);
 
 export const chapterCount = (book: BookCode): number => verseCounts[book].length;
 

@@ -6,3 +6,6 @@ export const TRANSLATION_NAMES: Record<Translation, string> = {
   WEB: 'World English Bible',
   KJV: 'King James Version',
 };
+
+export const otherTranslation = (translation: Translation): Translation =>
+  translation === 'WEB' ? 'KJV' : 'WEB';

@@ -1,4 +1,5 @@
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { HIGHLIGHT_COLORS } from '../../../core/scripture/highlights';
 import { idColumn, refColumn, timeColumn } from './columns';
 
 export const highlights = sqliteTable(
@@ -6,7 +7,7 @@ export const highlights = sqliteTable(
   {
     id: idColumn(),
     ref: refColumn().notNull(),
-    color: text({ enum: ['yellow', 'green', 'blue', 'pink'] }).notNull(),
+    color: text({ enum: HIGHLIGHT_COLORS }).notNull(),
     createdAt: timeColumn().notNull(),
   },
   (table) => [index('highlights_by_ref').on(table.ref)],
@@ -23,3 +24,7 @@ export const savedPassages = sqliteTable(
   { id: idColumn(), ref: refColumn().notNull(), label: text(), createdAt: timeColumn().notNull() },
   (table) => [index('saved_passages_by_ref').on(table.ref)],
 );
+
+export type Highlight = typeof highlights.$inferSelect;
+export type VerseNote = typeof verseNotes.$inferSelect;
+export type SavedPassage = typeof savedPassages.$inferSelect;

@@ -1,9 +1,54 @@
-import type { ReactElement } from 'react';
-import type { PassageRef } from '../../../core/scripture/passageRef';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatRef, type PassageRef } from '../../../core/scripture/passageRef';
+import { Card } from '../../components/card';
+import { Icon } from '../../components/icon';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { SPACE } from '../../constants/layout';
+import { usePassageText } from '../../store/bible';
+import { layout } from '../../styles';
+import { useRouter } from '../shared/routes';
+import { PassageQuote } from './passageQuote';
 
-/** A reference with its text from the bundled Bible; opens the reader. `children` are further actions. */
-export const PassageCard = (props: {
+interface Props {
   passage: PassageRef;
   caption?: string;
-  children?: ReactElement | null;
-}): ReactElement | null => null; // SCAFFOLD
+  /** Further actions. */
+  children?: ReactNode;
+}
+
+/** A reference with its text from the bundled Bible; opens the reader. */
+export function PassageCard({ passage, caption, children }: Props): ReactElement {
+  const router = useRouter();
+  const quoted = usePassageText(passage).data;
+  return (
+    <Card>
+      <Touchable
+        label={`Read ${formatRef(passage)}`}
+        accessibilityHint={[caption, quoted?.text].filter(Boolean).join('. ')}
+        onPress={() => router.push('Reader', { passage })}
+        style={styles.passage}
+      >
+        <View style={layout.row}>
+          <Text variant="serifLabel" style={layout.fill}>
+            {formatRef(passage)}
+          </Text>
+          <Text variant="meta" tone="hint">
+            {quoted?.translation}
+          </Text>
+          <Icon name="chevron-forward" size="inline" tone="inactive" />
+        </View>
+        {caption ? (
+          <Text variant="meta" tone="hint">
+            {caption}
+          </Text>
+        ) : null}
+        <PassageQuote passage={passage} numberOfLines={6} />
+      </Touchable>
+      {children ? <View style={layout.wrap}>{children}</View> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ passage: { gap: SPACE.xs } });
