@@ -40,8 +40,8 @@ export const notes = sqliteTable(
     userText: text().notNull().default(''),
   },
   (table) => [
-    index('notes_by_date').on(table.pinned, table.createdAt),
-    index('notes_by_folder').on(table.folderId, table.pinned, table.createdAt),
+    index('notes_by_date').on(table.pinned, table.createdAt, table.id),
+    index('notes_by_folder').on(table.folderId, table.pinned, table.createdAt, table.id),
   ],
 );
 
