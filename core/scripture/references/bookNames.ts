@@ -1,0 +1,26 @@
+import { groupBy } from 'es-toolkit/array';
+import { BOOK_CODES, type BookCode, bookName } from '../books';
+import { words } from './cursor';
+
+const stemOf = (book: BookCode): string => /[a-z]+/.exec(bookName(book).toLowerCase())![0];
+
+/** The books that one spoken word can mean. "john" is four of them. */
+export const BOOKS_BY_NAME: ReadonlyMap<string, BookCode[]> = new Map([
+  ...Object.entries(groupBy(BOOK_CODES, stemOf)),
+  ['psalm', ['PSA']],
+  ['songs', ['SNG']],
+  ['revelations', ['REV']],
+]);
+
+export const EVERYDAY_NAMES = words('numbers judges kings job mark acts revelation revelations');
+
+export const PERSONAL_NAMES = words(`
+  joshua ruth samuel ezra nehemiah esther isaiah jeremiah ezekiel daniel hosea joel amos obadiah jonah micah
+  zechariah malachi matthew luke john timothy titus philemon james peter jude`);
+
+/** Narrows a name's books by the number said before it. With none, "John" is the gospel. */
+export function booksNumbered(books: BookCode[], number: number | undefined): BookCode[] {
+  if (number !== undefined) return books.filter((book) => book.startsWith(String(number)));
+  const unnumbered = books.filter((book) => !/^\d/.test(book));
+  return unnumbered.length > 0 ? unnumbered : books;
+}

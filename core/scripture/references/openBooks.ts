@@ -1,0 +1,51 @@
+import { maxBy } from 'es-toolkit/array';
+import type { BookCode } from '../books';
+import { type Mention, passagesOf } from './mention';
+
+interface OpenBook {
+  book: BookCode;
+  /** How often it was named as a book, and not as what may be a person. */
+  citations: number;
+  /** The tokens at which it was last cited, and at which its name last came up at all. */
+  citedAt: number;
+  namedAt: number;
+}
+
+const WEIGHTS = { citations: 1, distance: -1, justNamed: 3 };
+/** In tokens: "Luke tells us in chapter 2". */
+const JUST_NAMED = 8;
+
+function likelihood({ citations, citedAt, namedAt }: OpenBook, { from }: Mention): number {
+  return (
+    WEIGHTS.citations * Math.log1p(citations) +
+    WEIGHTS.distance * Math.log(10 + Math.min(from - citedAt, 3000)) +
+    WEIGHTS.justNamed * Number(from - namedAt <= JUST_NAMED)
+  );
+}
+
+/** The books named so far, to tell which one a bare "chapter 5" is in. */
+export class OpenBooks {
+  private readonly books = new Map<BookCode, OpenBook>();
+
+  note(book: BookCode, { to }: Mention, isCitation: boolean): void {
+    const open = this.books.get(book) ?? { book, citations: 0, citedAt: -Infinity, namedAt: to };
+    open.namedAt = to;
+    if (isCitation) {
+      open.citations++;
+      open.citedAt = to;
+    }
+    this.books.set(book, open);
+  }
+
+  /** The likeliest open book that has the mention's first passage, among those it names if it names any. */
+  choose(mention: Mention): BookCode | undefined {
+    const [span] = mention.spans;
+    const possible = [...this.books.values()].filter(
+      ({ book, citations, namedAt }) =>
+        (citations > 0 || mention.from - namedAt <= JUST_NAMED) &&
+        (mention.book?.codes.includes(book) ?? true) &&
+        (span?.chapter === undefined || passagesOf(book, span).length > 0),
+    );
+    return maxBy(possible, (open) => likelihood(open, mention))?.book;
+  }
+}

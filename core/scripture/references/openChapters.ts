@@ -1,0 +1,122 @@
+import { maxBy, minBy } from 'es-toolkit/array';
+import { type BookCode, lastVerse } from '../books';
+import type { PassageRef } from '../passageRef';
+import { type Cursor, words } from './cursor';
+import type { Mention } from './mention';
+
+/** How a chapter came up: by itself, with verses, or through a bare "verse 12". */
+export type Visit = 'chapter' | 'citation' | 'verse';
+
+interface OpenChapter {
+  book: BookCode;
+  chapter: number;
+  visits: number;
+  lastVisit: Visit;
+  /** The token at which it last came up. */
+  at: number;
+  /** The verses last named in it. */
+  verses?: PassageRef;
+  /** The longest run of verses announced in it. */
+  reading?: PassageRef;
+  /** Listeners were asked to turn there. */
+  turnedTo: boolean;
+}
+
+const TURNING = words('turn turning open bible bibles page text passage');
+const RETURNING = words('our back');
+const MOST_OPEN = 16;
+const SHORTEST_READING = 4;
+/** A chapter this much less likely than one that lacks the verse is no better than a guess. */
+const TOO_UNLIKELY = 4;
+
+/** Log-odds that each sign adds to a chapter's being the one meant. */
+const WEIGHTS = {
+  visits: 1,
+  distance: -1,
+  turnedTo: 0.5,
+  awaitsVerse: 2,
+  onlyCited: -1,
+  inReading: 1,
+  outsideReading: -1,
+  follows: 1.5,
+  returns: 0.5,
+};
+
+const lengthOf = (ref: PassageRef | undefined): number => (ref ? ref.verseEnd - ref.verseStart + 1 : 0);
+
+const standing = (open: OpenChapter, at: number): number =>
+  WEIGHTS.visits * Math.log(open.visits) +
+  WEIGHTS.distance * Math.log(5 + Math.max(0, at - open.at)) +
+  WEIGHTS.turnedTo * Number(open.turnedTo);
+
+function likelihood(open: OpenChapter, at: number, verse: number, isReturn: boolean): number {
+  const { reading, verses, lastVisit } = open;
+  const inReading = reading && verse >= reading.verseStart && verse <= reading.verseEnd;
+  const follows = verses !== undefined && verse >= verses.verseStart && verse <= verses.verseEnd + 3;
+  return (
+    standing(open, at) +
+    WEIGHTS.awaitsVerse * Number(lastVisit === 'chapter' && at - open.at <= 40) +
+    WEIGHTS.onlyCited * Number(lastVisit === 'citation' && !reading) +
+    (reading ? WEIGHTS[inReading ? 'inReading' : 'outsideReading'] : 0) +
+    WEIGHTS.follows * Number(follows) +
+    WEIGHTS.returns * Number(isReturn) * Math.log(open.visits)
+  );
+}
+
+/**
+ * The chapters named so far, to tell which one a bare "verse 12" is in. A preacher works through one text
+ * and quotes others in passing, so the last one named is often not the one meant.
+ */
+export class OpenChapters {
+  private readonly chapters = new Map<string, OpenChapter>();
+  private readonly cursor: Cursor;
+
+  constructor(cursor: Cursor) {
+    this.cursor = cursor;
+  }
+
+  note(ref: PassageRef, { from, to }: Mention, visit: Visit): void {
+    const { book, chapter } = ref;
+    const key = `${book} ${chapter}`;
+    if (!this.chapters.has(key) && this.chapters.size >= MOST_OPEN) {
+      this.chapters.delete(minBy([...this.chapters], ([, open]) => standing(open, from))![0]);
+    }
+    const open = this.chapters.get(key) ?? {
+      book,
+      chapter,
+      visits: 0,
+      lastVisit: visit,
+      at: -1,
+      turnedTo: false,
+    };
+    this.chapters.set(key, open);
+    if (open.at !== to) open.visits++;
+    open.at = to;
+    open.lastVisit = visit;
+    this.cursor.at = from;
+    open.turnedTo ||= visit !== 'verse' && this.cursor.sees(TURNING, -12, to - from + 8);
+    if (visit === 'chapter') return;
+    open.verses = ref;
+    if (lengthOf(ref) >= Math.max(SHORTEST_READING, lengthOf(open.reading))) open.reading = ref;
+  }
+
+  /** The likeliest open chapter for the mention's verses, within one book if that is known. */
+  choose({ from, to, spans }: Mention, book?: BookCode): { book: BookCode; chapter: number } | undefined {
+    const { verse = 1, endVerse = verse, endChapter } = spans[0]!;
+    const highest = endChapter || endVerse === Infinity ? verse : endVerse;
+    this.cursor.at = from;
+    const isReturn = this.cursor.sees(RETURNING, -5, to - from + 3);
+    const rated = [...this.chapters.values()]
+      .filter((open) => !book || open.book === book)
+      .map((open) => {
+        const last = lastVerse(open.book, open.chapter);
+        const score = likelihood(open, from, verse, isReturn);
+        return { open, score, possible: verse <= last, fit: score - (highest > last ? TOO_UNLIKELY : 0) };
+      });
+    const best = maxBy(
+      rated.filter(({ possible }) => possible),
+      ({ fit }) => fit,
+    );
+    return best && rated.every(({ score }) => score - best.score < TOO_UNLIKELY) ? best.open : undefined;
+  }
+}

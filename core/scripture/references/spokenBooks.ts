@@ -1,0 +1,75 @@
+import type { BookCode } from '../books';
+import { BOOKS_BY_NAME, booksNumbered, EVERYDAY_NAMES, PERSONAL_NAMES } from './bookNames';
+import { type Cursor, words } from './cursor';
+import type { NamedBook } from './mention';
+import { booksSoundingLike } from './misheardBooks';
+import { CHAPTER, PAUSE, VERSE } from './vocabulary';
+
+export const ROMAN_PREFIXES = ['i', 'ii', 'iii'];
+export const BOOK_KINDS = words('book gospel letter epistle prophecy');
+/** What comes just before a reference in speech. */
+export const LEAD_INS = words('in into to from of at read reading see open study');
+
+const WITHIN_TITLE = words('of to according the st saint paul apostle prophet');
+const SONG_ENDINGS = words('solomon songs');
+
+function bookNumberAt(cursor: Cursor): number | undefined {
+  const { word, number, ordinal } = cursor.peek();
+  const value = number ?? ordinal ?? ROMAN_PREFIXES.indexOf(word) + 1;
+  return value >= 1 && value <= 3 ? value : undefined;
+}
+
+function takeBookNumber(cursor: Cursor): number | undefined {
+  const number = bookNumberAt(cursor);
+  if (number) cursor.at++;
+  return number;
+}
+
+/** Whether the number at the cursor begins a book's name. In "Acts 2 Peter stands up" it does not. */
+export function startsNumberedBook(cursor: Cursor): boolean {
+  const number = bookNumberAt(cursor);
+  const books = BOOKS_BY_NAME.get(cursor.peek(1).word);
+  if (!number || !books || cursor.startsLine(1) || booksNumbered(books, number).length === 0) return false;
+  return !cursor.is(PERSONAL_NAMES, 1) || cursor.is(CHAPTER, 2) || cursor.peek(2).number !== undefined;
+}
+
+/** A word is taken for a misheard book only where nothing but a book would stand. */
+function misheardAt(cursor: Cursor, announced: boolean): BookCode[] | undefined {
+  const word = cursor.peek().word.replace("'", '');
+  const isLong = word.length >= 6;
+  const hasVerse =
+    cursor.sees(VERSE, 2, cursor.is(PAUSE, 2) ? 4 : 3) ||
+    (isLong && cursor.isCapitalized() && cursor.peek(3).number !== undefined && cursor.isJoined(2));
+  const beforeNumbers = cursor.is('chapter', 1)
+    ? cursor.peek(2).number !== undefined
+    : cursor.peek(1).number !== undefined && hasVerse;
+  const standsOut = announced || cursor.is(LEAD_INS, -1) || cursor.isCapitalized() || word.length >= 8;
+  return beforeNumbers && standsOut ? booksSoundingLike(word) : undefined;
+}
+
+/** "First John", "the gospel according to Saint Mark", "second letter to Timothy", "Peter's first epistle". */
+export function readBook(cursor: Cursor): NamedBook | undefined {
+  let number = takeBookNumber(cursor);
+  // "First, John 3" opens a list of points, but there is no book called only "Corinthians".
+  if (number && cursor.peek(-1).ordinal && !cursor.is('john', 1)) cursor.take(',');
+  if (number && cursor.startsLine()) return undefined;
+  let titled = cursor.take(BOOK_KINDS);
+  if (titled) cursor.skip(WITHIN_TITLE, 6);
+  if (cursor.is('st', -1)) cursor.take('.');
+
+  const name = cursor.peek().word.replace(/'s$/, '');
+  const books = BOOKS_BY_NAME.get(name) ?? misheardAt(cursor, titled || number !== undefined);
+  if (!books) return undefined;
+  const isPossessive = !cursor.is(name);
+  cursor.at++;
+
+  if (books[0] === 'SNG' && !cursor.take('of', SONG_ENDINGS)) return undefined;
+  if (books[0] === 'ACT') titled = cursor.take('of', 'the', 'apostles') || titled;
+  if (books[0] === 'REV') titled = cursor.take(WITHIN_TITLE, 'john') || titled;
+  if (isPossessive && cursor.peek().ordinal && cursor.is(BOOK_KINDS, 1)) number = takeBookNumber(cursor);
+  if (isPossessive) titled = cursor.take(BOOK_KINDS) || titled;
+
+  const codes = booksNumbered(books, number);
+  const certain = titled || number !== undefined || !(PERSONAL_NAMES.has(name) || EVERYDAY_NAMES.has(name));
+  return codes.length > 0 ? { codes, certain } : undefined;
+}
