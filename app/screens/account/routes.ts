@@ -1,10 +1,13 @@
 import type { ScreenTable } from '../shared/routes';
+import { ResetLinkScreen } from './resetLinkScreen';
 import { SignInScreen } from './signInScreen';
 
 export type AccountRoutes = {
   SignIn: undefined;
+  ResetLink: { email: string };
 };
 
 export const accountScreens: ScreenTable<AccountRoutes> = {
   SignIn: () => SignInScreen,
+  ResetLink: () => ResetLinkScreen,
 };

@@ -1,0 +1,22 @@
+import { connectAuthEmulator, initializeAuth, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+import type { FirebaseSettings } from '../app/adapters/firebase/firebaseCloud';
+import { EMULATORS, PROJECT_ID } from './addresses';
+
+const urlOf = ({ host, port }: { host: string; port: number }): string => `http://${host}:${port}`;
+
+/** Points the app's own Firebase adapters at the local emulators, in the app or under Node. */
+export const emulatorSettings = (persistence: () => Persistence): FirebaseSettings => ({
+  options: { apiKey: 'unused-by-the-emulators', projectId: PROJECT_ID },
+  functionsUrl: `${urlOf(EMULATORS.functions)}/${PROJECT_ID}/us-central1`,
+  openAuth(app) {
+    const auth = initializeAuth(app, { persistence: persistence() });
+    connectAuthEmulator(auth, urlOf(EMULATORS.auth), { disableWarnings: true });
+    return auth;
+  },
+  openFirestore(app) {
+    const firestore = getFirestore(app);
+    connectFirestoreEmulator(firestore, EMULATORS.firestore.host, EMULATORS.firestore.port);
+    return firestore;
+  },
+});
