@@ -1,14 +1,13 @@
 import type { Amount } from '../jobs/account';
-
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { plural } from '../plural';
 
 /** Rounded down, so that it never promises more than there is. */
 function describeLength(seconds: number): string {
   const hours = Math.floor(seconds / 3600);
   const minutes = Math.floor(seconds / 60) % 60;
-  if (hours === 0) return counted(minutes, 'minute');
-  return minutes === 0 ? counted(hours, 'hour') : `${counted(hours, 'hour')} ${counted(minutes, 'minute')}`;
+  if (hours === 0) return plural(minutes, 'minute');
+  return minutes === 0 ? plural(hours, 'hour') : `${plural(hours, 'hour')} ${plural(minutes, 'minute')}`;
 }
 
 export const describeAmountLeft = ({ audioSec, requests }: Amount): string =>
-  `${describeLength(audioSec)} of audio and ${counted(requests, 'request')} left`;
+  `${describeLength(audioSec)} of audio and ${plural(requests, 'request')} left`;
