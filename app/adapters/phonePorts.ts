@@ -31,7 +31,7 @@ export function createPhonePorts(cloud: Ports['cloud']): Ports {
     photoSource: createPhotoSource(files),
     textRecognizer: createTextRecognizer(),
     notifier: createNotifier(),
-    sharing: createSharing(),
+    sharing: createSharing(files),
     network: createNetwork(),
     cloud,
   };

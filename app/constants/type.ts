@@ -46,6 +46,7 @@ export const TYPE = {
   serifSubtitle: face(FONT.serifStrong, 20, 28),
   serifLabel: face(FONT.serifStrong, 16, 24),
   scripture: face(FONT.serif, 16, 26),
+  reading: face(FONT.serif, 18, 30),
 } satisfies Record<string, TextStyle>;
 
 export type TypeVariant = keyof typeof TYPE;

@@ -48,7 +48,7 @@ export function testPorts({ root = tempFolder(), ...overrides } = {}) {
     photoSource: fakePhotoSource(files),
     textRecognizer: fakeTextRecognizer(),
     notifier: fakeNotifier(),
-    sharing: fakeSharing(files),
+    sharing: fakeSharing(),
     network: fakeNetwork(),
     cloud: null,
     ...overrides,
