@@ -7,12 +7,16 @@ import { createPlaybackService, type PlaybackService } from './playback/playback
 import { createRecordingService, type RecordingService } from './recording/recordingService';
 import { createReminderService, type ReminderService } from './reminder/reminderService';
 import { sweepDiscarded, sweepTemporary } from './sweep';
+import { createDraftService, type DraftService } from './writing/draftService';
+import { createWrittenNotes, type WrittenNotes } from './writing/writtenNotes';
 import type { Ports } from '../ports';
 
 export interface Services extends Context, Service {
   recording: RecordingService;
   playback: PlaybackService;
   photos: PhotoService;
+  drafts: DraftService;
+  writtenNotes: WrittenNotes;
   account: AccountService;
   aiQueue: AiQueue;
   noteIndexer: NoteIndexer;
@@ -26,10 +30,14 @@ export async function openServices(ports: Ports): Promise<Services> {
 
   const recording = createRecordingService(context);
   const account = createAccountService(context);
+  const photos = createPhotoService(context);
+  const drafts = createDraftService(context);
   const running = {
     recording,
     playback: createPlaybackService(context, recording),
-    photos: createPhotoService(context),
+    photos,
+    drafts,
+    writtenNotes: createWrittenNotes(context, drafts, photos),
     account,
     aiQueue: createAiQueue(context, account),
     noteIndexer: createNoteIndexer(context),

@@ -1,4 +1,5 @@
 import { createMediaStore } from '../../app/adapters/mediaStore';
+import { createPhotoSource } from '../../app/adapters/photoSource';
 import type { Ports } from '../../app/ports';
 import { createBrowserAudioCutter } from './audioCutter';
 import { createBrowserDatabases } from './databases';
@@ -17,6 +18,7 @@ export function withBrowserStandIns(phone: Ports): Ports {
     databases: createBrowserDatabases(),
     files,
     media: createMediaStore(files),
+    photoSource: createPhotoSource(files),
     recorder: createBrowserRecorder(files),
     audioCutter: createBrowserAudioCutter(files),
     textRecognizer: createBrowserTextRecognizer(),

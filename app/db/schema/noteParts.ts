@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { idColumn, timeColumn } from './columns';
 import { noteIdColumn } from './notes';
@@ -13,7 +14,12 @@ export const attachments = sqliteTable(
     /** What the photo says; null until it has been read. */
     text: text(),
   },
-  (table) => [index('attachments_by_note').on(table.noteId, table.createdAt)],
+  (table) => [
+    index('attachments_by_note').on(table.noteId, table.createdAt),
+    index('attachments_unread')
+      .on(table.createdAt)
+      .where(sql`"text" is null`),
+  ],
 );
 
 /** Moments saved with the Mark button. */

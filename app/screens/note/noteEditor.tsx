@@ -1,9 +1,76 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { TYPE } from '../../constants/type';
 import type { Note } from '../../db/schema';
+import { useServices } from '../../store/services';
+import { layout, themedSheet } from '../../styles';
+import { usePalette } from '../../theme';
+import { ReferenceChips } from './referenceChips';
+import { useNoteText } from './useNoteText';
 
-/** The user’s own text (field "Your notes"), saved as it is typed, with reference chips. `audioSec` stamps new paragraphs; `fill` takes the height left. */
-export const NoteEditor = (props: {
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'onFocus'> {
   note: Note;
+  /** The place in the audio, with which a new paragraph is stamped. */
   audioSec?: () => number | null;
+  /** Takes the height left and scrolls inside it. Otherwise it grows with its text, from `minHeight`. */
   fill?: boolean;
-}): ReactElement | null => null; // SCAFFOLD
+  minHeight?: number;
+}
+
+function Editor({ note, audioSec, fill, minHeight = 120, autoFocus, onFocus }: Props): ReactElement {
+  const styles = useSheet();
+  const palette = usePalette();
+  const { drafts } = useServices();
+  const { start, settled, type } = useNoteText(note);
+  const [textHeight, setTextHeight] = useState(0);
+
+  return (
+    <View style={fill && layout.fill}>
+      <View style={[styles.paper, fill && layout.fill]}>
+        <TextInput
+          key={start.revision}
+          aria-label="Your notes"
+          placeholder="What do you want to remember?"
+          placeholderTextColor={palette.inactive}
+          cursorColor={palette.accent}
+          multiline
+          autoFocus={autoFocus && start.revision === 0}
+          onFocus={onFocus}
+          scrollEnabled={Boolean(fill)}
+          defaultValue={start.text}
+          onChangeText={(text) => type(text, audioSec?.() ?? null)}
+          onBlur={drafts.flush}
+          onContentSizeChange={
+            fill ? undefined : ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)
+          }
+          style={[
+            styles.input,
+            fill ? layout.fill : { minHeight: Math.max(minHeight, Math.floor(textHeight)) },
+          ]}
+        />
+      </View>
+      <ReferenceChips noteId={note.id} text={settled} />
+    </View>
+  );
+}
+
+/** The user's own text, saved as it is typed. */
+export const NoteEditor = (props: Props): ReactElement => <Editor key={props.note.id} {...props} />;
+
+const useSheet = themedSheet((palette) => ({
+  paper: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: RADIUS.feature,
+    backgroundColor: palette.card,
+  },
+  input: {
+    ...TYPE.body,
+    padding: 0,
+    verticalAlign: 'top',
+    color: palette.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

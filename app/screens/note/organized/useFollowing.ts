@@ -1,0 +1,60 @@
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+type ListEvents = Pick<
+  FlashListProps<unknown>,
+  'onLoad' | 'onViewableItemsChanged' | 'onScrollBeginDrag' | 'onScrollEndDrag'
+>;
+
+interface Following {
+  listEvents: ListEvents;
+  /** The reader has scrolled away from the current row. */
+  strayed: boolean;
+  rejoin: () => void;
+}
+
+/** Playing on reaches the next words within this many rows, the user's own moments between them counted. */
+const NEXT_WORDS_ROWS = 4;
+const READING_HEIGHT = 0.3;
+
+/** Keeps the `current` row in view. A reader who scrolls away is left there until they come back or seek. */
+export function useFollowing<Row>(listRef: RefObject<FlashListRef<Row> | null>, current: number): Following {
+  const still = useReducedMotion();
+  const [loaded, setLoaded] = useState(false);
+  const [inView, setInView] = useState<(number | null)[]>([]);
+  const dragging = useRef(false);
+  const previous = useRef(-1);
+
+  const show = useCallback(
+    (animated: boolean) =>
+      void listRef.current?.scrollToIndex({
+        index: current,
+        viewPosition: READING_HEIGHT,
+        animated: animated && !still,
+      }),
+    [listRef, current, still],
+  );
+
+  useEffect(() => {
+    if (!loaded || !listRef.current || current === previous.current) return;
+    const from = previous.current;
+    previous.current = current;
+    if (current < 0 || dragging.current) return;
+
+    const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+    const playedOn = from >= 0 && current > from && current - from <= NEXT_WORDS_ROWS;
+    if (!playedOn || (current >= startIndex && from <= endIndex)) show(playedOn);
+  }, [listRef, loaded, current, show]);
+
+  return {
+    strayed: current >= 0 && inView.length > 0 && !inView.includes(current),
+    rejoin: () => show(false),
+    listEvents: {
+      onLoad: () => setLoaded(true),
+      onViewableItemsChanged: ({ viewableItems }) => setInView(viewableItems.map(({ index }) => index)),
+      onScrollBeginDrag: () => void (dragging.current = true),
+      onScrollEndDrag: () => void (dragging.current = false),
+    },
+  };
+}
