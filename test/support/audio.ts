@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 
-const ffmpeg = (args, input?) =>
+export const ffmpeg = (args, input?) =>
   execFileSync('ffmpeg', ['-v', 'error', '-y', ...args], { input, maxBuffer: 2 ** 30 });
 
 function encode(source, file, options, input?) {
@@ -11,9 +11,15 @@ function encode(source, file, options, input?) {
   return file;
 }
 
+export const toneInput = (seconds) => [
+  '-f',
+  'lavfi',
+  '-i',
+  `aevalsrc=0.4*sin(2*PI*(220+t)*t):s=8000:d=${seconds}`,
+];
+
 /** A rising tone, in the format that the file's extension names. `options` go to ffmpeg's encoder. */
-export const makeTone = (file, seconds, options = []) =>
-  encode(['-f', 'lavfi', '-i', `aevalsrc=0.4*sin(2*PI*(220+t)*t):s=8000:d=${seconds}`], file, options);
+export const makeTone = (file, seconds, options = []) => encode(toneInput(seconds), file, options);
 
 /** The text, spoken by espeak-ng. As a `.wav` it can be Chromium's microphone. */
 export const makeSpeech = (file, text, options = []) =>
