@@ -11,6 +11,7 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { RECORDING_BIT_RATE } from '../../core/audio/recordingRules';
 import type { Recorder, RecordingReach, Take, TakeEnding, TakeOptions } from '../ports/recorder';
@@ -19,6 +20,8 @@ import type { Recorder, RecordingReach, Take, TakeEnding, TakeOptions } from '..
 const PREPARE_TIMEOUT_MS = 10_000;
 const LARGEST_INT32 = 2 ** 31 - 1;
 const NO_SIGNAL_DB = -160;
+const ANDROID_13 = 33;
+const KEEP_AWAKE_TAG = 'recording';
 
 /** Each call replaces the whole mode, so every field is given. */
 function audioModeFor(mode: RecordingReach | 'playback'): AudioMode {
@@ -93,12 +96,22 @@ async function prepare({ maxBytes, onEnded }: TakeOptions): Promise<Take> {
   };
 }
 
-export const createRecorder = (): Recorder => ({
-  async requestAccess() {
-    if (!(await requestRecordingPermissionsAsync()).granted) return null;
-    if (Platform.OS !== 'android' || Platform.Version < 33) return 'background';
-    return (await requestNotificationPermissionsAsync()).granted ? 'background' : 'foreground';
-  },
-  setMode: (mode) => setAudioModeAsync(audioModeFor(mode)),
-  prepare,
-});
+async function requestAccess(): Promise<RecordingReach | null> {
+  if (!(await requestRecordingPermissionsAsync()).granted) return null;
+  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) return 'background';
+  return (await requestNotificationPermissionsAsync()).granted ? 'background' : 'foreground';
+}
+
+export function createRecorder(): Recorder {
+  let keepsScreenOn = false;
+  return {
+    requestAccess,
+    prepare,
+    async setMode(mode) {
+      await setAudioModeAsync(audioModeFor(mode));
+      if (keepsScreenOn === (mode === 'foreground')) return;
+      keepsScreenOn = !keepsScreenOn;
+      await (keepsScreenOn ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG);
+    },
+  };
+}

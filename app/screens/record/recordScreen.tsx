@@ -1,4 +1,69 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import { findNote } from '../../db/notes';
+import { useLibraryQuery } from '../../store/queries';
+import { useRecordingNoteId } from '../../store/recording';
+import { useServices } from '../../store/services';
+import { AddPhotoButton } from '../note/addPhotoButton';
+import { NoteEditor } from '../note/noteEditor';
+import { PhotoStrip } from '../note/photoStrip';
+import { Loaded } from '../shared/loaded';
 import { Page } from '../shared/page';
+import { useRouter } from '../shared/routes';
+import { RecordControls } from './recordControls';
+import { RecordingHead } from './recordingHead';
+import { RecordingStart } from './recordingStart';
+import { RecordingWarning } from './recordingWarning';
 
-export const RecordScreen = (): ReactElement => <Page title="Record">{null}</Page>; // SCAFFOLD
+/** Reads the note by itself, so that saving its text redraws nothing else. */
+function Notes({ noteId }: { noteId: string }): ReactElement {
+  const { audioSec } = useServices().recording;
+  const query = useLibraryQuery(['recordedNote', noteId], (db) => findNote(db, noteId));
+  return (
+    <Loaded query={query} placeholder={null}>
+      {(note) => note && <NoteEditor note={note} audioSec={audioSec} fill />}
+    </Loaded>
+  );
+}
+
+function OpenRecording({ noteId }: { noteId: string }): ReactElement {
+  const { audioSec } = useServices().recording;
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const hasEnded = useRecordingNoteId() !== noteId;
+
+  // Stop is not the only ending: storage may fill.
+  useEffect(() => {
+    if (hasEnded && isFocused) router.replace('Note', { noteId });
+  }, [hasEnded, isFocused, noteId, router]);
+
+  return (
+    <Page title="Record" scroll={false} footer={<RecordControls noteId={noteId} />}>
+      <RecordingHead />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        <RecordingWarning />
+        <Notes noteId={noteId} />
+        <PhotoStrip noteId={noteId} />
+        <AddPhotoButton noteId={noteId} audioSec={audioSec} />
+      </ScrollView>
+    </Page>
+  );
+}
+
+export function RecordScreen(): ReactElement {
+  const recordingNoteId = useRecordingNoteId();
+  // Kept once known, or the end of one recording would start another.
+  const [noteId, setNoteId] = useState(recordingNoteId);
+  if (noteId === null && recordingNoteId !== null) setNoteId(recordingNoteId);
+  return noteId === null ? <RecordingStart /> : <OpenRecording noteId={noteId} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+});

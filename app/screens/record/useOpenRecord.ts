@@ -1,0 +1,7 @@
+import { useRouter } from '../shared/routes';
+
+/** Goes to Record, back to the one that is open if there is one: two would each hold the note's text. */
+export function useOpenRecord(): () => void {
+  const router = useRouter();
+  return () => router.navigate('Record', undefined, { pop: true });
+}
