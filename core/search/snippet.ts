@@ -14,3 +14,9 @@ export function snippetParts(snippet: string): SnippetPart[] {
   );
   return [{ text: lead, matched: false }, ...parts].filter(({ text }) => text !== '');
 }
+
+/** How many different words are marked. */
+export function matchedWordCount(snippet: string): number {
+  const marked = snippetParts(snippet).filter(({ matched }) => matched);
+  return new Set(marked.flatMap(({ text }) => text.toLowerCase().split(/\W+/))).size;
+}

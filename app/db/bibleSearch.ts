@@ -1,0 +1,134 @@
+import { between, desc, inArray, type SQL, sql } from 'drizzle-orm';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { BOOK_CODES, type BookCode, booksOf, isBookCode, type Testament } from '../../core/scripture/books';
+import type { PassageRef } from '../../core/scripture/passageRef';
+import { otherTranslation, type Translation, TRANSLATIONS } from '../../core/scripture/translations';
+import { refAtPlace, versePlace } from '../../core/scripture/verse';
+import { type BibleQuery, planBibleQuery } from '../../core/search/bibleQuery';
+import { parseSearchTerms } from '../../core/search/searchTerms';
+import { MATCH_END, MATCH_START, matchedWordCount } from '../../core/search/snippet';
+import type { Db } from './db';
+
+const PAGE_SIZE = 20;
+const MOST_COMPLETIONS = 16;
+const SNIPPET_WORDS = 48;
+
+const searchWords = sqliteTable('search_words', {
+  word: text().primaryKey(),
+  forms: text({ mode: 'json' }).$type<string[]>().notNull(),
+  verseCount: integer().notNull(),
+});
+
+export type SearchScope = 'all' | Testament | BookCode;
+
+export interface BibleSearch {
+  typed: string;
+  /** Results are worded in this one, unless only the other has the words. */
+  translation: Translation;
+  scope: SearchScope;
+  /** Declines ranking, where it is on offer. */
+  inBibleOrder?: boolean;
+}
+
+export interface VerseHit {
+  ref: PassageRef;
+  translation: Translation;
+  snippet: string;
+}
+
+export interface SearchCursor {
+  tier: number;
+  offset: number;
+}
+
+export interface HitPage {
+  hits: VerseHit[];
+  next: SearchCursor | null;
+  /** Few enough verses match for the best to be put first. */
+  rankable: boolean;
+  /** No verse has every word, and these come closest. */
+  nearMisses: boolean;
+}
+
+export const FIRST_PAGE: SearchCursor = { tier: 0, offset: 0 };
+
+async function plan(db: Db, typed: string): Promise<BibleQuery | null> {
+  const terms = parseSearchTerms(typed);
+  const words = terms.flatMap((term) => term.words);
+  const last = words.at(-1);
+  if (last === undefined) return null;
+
+  const whole = await db.select().from(searchWords).where(inArray(searchWords.word, words));
+  const halfTyped = terms.at(-1)!.unfinished && !whole.some(({ word }) => word === last);
+  const completions = halfTyped
+    ? await db
+        .select()
+        .from(searchWords)
+        .where(between(searchWords.word, last, `${last}~`))
+        .orderBy(desc(searchWords.verseCount))
+        .limit(MOST_COMPLETIONS)
+    : [];
+  return planBibleQuery(terms, {
+    known: new Map([...whole, ...completions].map((entry) => [entry.word, entry])),
+    completions: completions.map(({ word }) => word),
+  });
+}
+
+function matching(expression: string, scope: SearchScope): SQL {
+  const books = isBookCode(scope) ? [scope] : scope === 'all' ? BOOK_CODES : booksOf(scope);
+  const [first, last] = [versePlace(books[0]!, 0, 0), versePlace(books.at(-1)!, 999, 999)];
+  return sql`FROM verse_search WHERE verse_search MATCH ${expression}
+    AND rowid BETWEEN CAST(${first} AS INTEGER) AND CAST(${last} AS INTEGER)`;
+}
+
+const snippetOf = (translation: Translation): SQL =>
+  sql`snippet(verse_search, ${TRANSLATIONS.indexOf(translation)}, ${MATCH_START}, ${MATCH_END}, '…', ${SNIPPET_WORDS})`;
+
+async function readHits(
+  db: Db,
+  { translation: open, scope }: BibleSearch,
+  { wordCount }: BibleQuery,
+  slice: { expression: string; ranked: boolean; offset: number; limit: number },
+): Promise<VerseHit[]> {
+  const rows = await db.values<[number, string | null, string | null]>(sql`
+    SELECT rowid, ${snippetOf('WEB')}, ${snippetOf('KJV')} ${matching(slice.expression, scope)}
+    ORDER BY ${slice.ranked ? sql`rank` : sql`rowid`} LIMIT ${slice.limit} OFFSET ${slice.offset}`);
+  const other = otherTranslation(open);
+  return rows.map(([place, web, kjv]) => {
+    const snippets = { WEB: web ?? '', KJV: kjv ?? '' };
+    const found = matchedWordCount(snippets[open]);
+    const translation = found < wordCount && matchedWordCount(snippets[other]) > found ? other : open;
+    return { ref: refAtPlace(place), translation, snippet: snippets[translation] };
+  });
+}
+
+/** One page of results. The count is a query of its own, so that this never waits for it. */
+export async function searchBible(db: Db, search: BibleSearch, from = FIRST_PAGE): Promise<HitPage> {
+  const query = await plan(db, search.typed);
+  const page: HitPage = { hits: [], next: null, rankable: query?.worthRanking ?? false, nearMisses: false };
+  if (!query) return page;
+
+  const ranked = query.worthRanking && !search.inBibleOrder;
+  const tiers = query.worthRanking && search.inBibleOrder ? [query.everyTerm] : query.tiers;
+  for (let { tier, offset } = from; tier < tiers.length; tier++, offset = 0) {
+    const limit = PAGE_SIZE - page.hits.length;
+    page.hits.push(
+      ...(await readHits(db, search, query, { expression: tiers[tier]!, ranked, offset, limit })),
+    );
+    if (page.hits.length === PAGE_SIZE) return { ...page, next: { tier, offset: offset + limit } };
+  }
+
+  if (page.hits.length > 0 || from.offset > 0 || !query.nearMiss) return page;
+  const closest = { expression: query.nearMiss, ranked: true, offset: 0, limit: PAGE_SIZE };
+  return { ...page, hits: await readHits(db, search, query, closest), nearMisses: true };
+}
+
+export async function countBibleMatches(
+  db: Db,
+  { typed, scope }: Pick<BibleSearch, 'typed' | 'scope'>,
+): Promise<number> {
+  const query = await plan(db, typed);
+  if (!query) return 0;
+  const [row] = await db.values<[number]>(sql`SELECT count(*) ${matching(query.everyTerm, scope)}`);
+  return row![0];
+}
