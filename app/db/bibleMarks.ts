@@ -1,4 +1,4 @@
-import { between, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { between, eq, inArray, type SQL } from 'drizzle-orm';
 import type { BookCode } from '../../core/scripture/books';
 import { type HighlightColor, repaint } from '../../core/scripture/highlights';
 import type { PassageRef } from '../../core/scripture/passageRef';
@@ -51,11 +51,15 @@ export async function marksInChapter(db: Db, book: BookCode, chapter: number): P
   };
 }
 
+export const markedAt = (mark: Mark): number => (mark.kind === 'note' ? mark.updatedAt : mark.createdAt);
+
 /** Newest first. */
-export async function listMarks(db: Db, kind: MarkKind): Promise<Mark[]> {
-  const time = kind === 'note' ? verseNotes.updatedAt : TABLES[kind].createdAt;
-  const rows = await db.select().from(TABLES[kind]).orderBy(desc(time), TABLES[kind].ref);
-  return rows.map((row) => ({ ...row, kind }) as Mark);
+export async function listMarks(db: Db): Promise<Mark[]> {
+  const marks: Mark[] = [];
+  for (const [kind, table] of Object.entries(TABLES)) {
+    for (const row of await db.select().from(table).orderBy(table.ref)) marks.push({ ...row, kind } as Mark);
+  }
+  return marks.sort((a, b) => markedAt(b) - markedAt(a));
 }
 
 export async function deleteMark(db: Db, { kind, id }: Mark): Promise<void> {

@@ -84,6 +84,9 @@ export const isBookCode = (code: string): code is BookCode => Object.hasOwn(NAME
 
 export const bookName = (book: BookCode): string => NAMES[book];
 
+/** The name before a chapter's number. */
+export const citedName = (book: BookCode): string => (book === 'PSA' ? 'Psalm' : NAMES[book]);
+
 /** Genesis is 1 and Revelation is 66. */
 export const bookNumber = (book: BookCode): number => BOOK_CODES.indexOf(book) + 1;
 

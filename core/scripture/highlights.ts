@@ -1,4 +1,6 @@
 import { type PassageRef, refsOverlap } from './passageRef';
+import { includesVerse } from './reading';
+import { verseNumbersOf } from './verse';
 
 export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
 
@@ -8,6 +10,15 @@ interface Stroke {
   ref: PassageRef;
   color: HighlightColor;
   createdAt: number;
+}
+
+export const colorAt = (strokes: Stroke[], verse: number): HighlightColor | null =>
+  strokes.find(({ ref }) => includesVerse(ref, verse))?.color ?? null;
+
+/** The color of a passage among its chapter's highlights, if all of it has the same one. */
+export function colorThroughout(strokes: Stroke[], passage: PassageRef): HighlightColor | null {
+  const first = colorAt(strokes, passage.verseStart);
+  return verseNumbersOf(passage).every((verse) => colorAt(strokes, verse) === first) ? first : null;
 }
 
 const outside = (ref: PassageRef, cut: PassageRef): PassageRef[] =>

@@ -4,6 +4,7 @@ import {
   bookName,
   bookNumber,
   chapterCount,
+  citedName,
   isBookCode,
   lastVerse,
 } from './books';
@@ -72,8 +73,7 @@ export const isWholeChapter = (ref: PassageRef): boolean =>
 export const refsOverlap = (a: PassageRef, b: PassageRef): boolean =>
   a.book === b.book && a.chapter === b.chapter && a.verseStart <= b.verseEnd && b.verseStart <= a.verseEnd;
 
-export const formatChapter = (book: BookCode, chapter: number): string =>
-  `${book === 'PSA' ? 'Psalm' : bookName(book)} ${chapter}`;
+export const formatChapter = (book: BookCode, chapter: number): string => `${citedName(book)} ${chapter}`;
 
 /** "John 3:16", "John 3:16–18" or "Psalm 23". One-chapter books keep their verses, as "Jude 1" reads as a verse. */
 export function formatRef(ref: PassageRef): string {

@@ -27,7 +27,7 @@ export function PassageCard({ passage, caption, children }: Props): ReactElement
       <Touchable
         label={`Read ${formatRef(passage)}`}
         accessibilityHint={[caption, quoted?.text].filter(Boolean).join('. ')}
-        onPress={() => router.push('Reader', { passage })}
+        onPress={() => router.navigate('Reader', { passage })}
         style={styles.passage}
       >
         <View style={layout.row}>

@@ -1,4 +1,20 @@
 import type { ReactElement } from 'react';
+import { packRef, type PassageRef } from '../../../core/scripture/passageRef';
 import { Page } from '../shared/page';
+import type { ScreenProps } from '../shared/routes';
+import { OpenChapter } from './reader/openChapter';
+import { PaperTheme } from './reader/paperTheme';
+import { ReaderBar } from './reader/readerBar';
 
-export const ReaderScreen = (): ReactElement => <Page title="Reader">{null}</Page>; // SCAFFOLD
+export function ReaderScreen({ route, navigation }: ScreenProps<'Reader'>): ReactElement {
+  const { passage, resume = false } = route.params;
+  const goTo = (next: PassageRef): void => navigation.setParams({ passage: next, resume: false });
+  return (
+    <PaperTheme>
+      <Page title={null} scroll={false}>
+        <ReaderBar passage={passage} onGoTo={goTo} />
+        <OpenChapter key={packRef(passage)} passage={passage} resume={resume} onGoTo={goTo} />
+      </Page>
+    </PaperTheme>
+  );
+}

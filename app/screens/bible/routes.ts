@@ -1,11 +1,22 @@
+import type { BookCode } from '../../../core/scripture/books';
 import type { PassageRef } from '../../../core/scripture/passageRef';
 import type { ScreenTable } from '../shared/routes';
+import { ChaptersScreen } from './chaptersScreen';
+import { BookNotesScreen } from './map/bookNotesScreen';
+import { SermonMapScreen } from './map/sermonMapScreen';
 import { ReaderScreen } from './readerScreen';
 
 export type BibleRoutes = {
-  Reader: { passage: PassageRef };
+  Chapters: { book: BookCode };
+  /** `resume` opens at the passage without pointing it out. */
+  Reader: { passage: PassageRef; resume?: boolean };
+  SermonMap: undefined;
+  BookNotes: { book: BookCode };
 };
 
 export const bibleScreens: ScreenTable<BibleRoutes> = {
+  Chapters: () => ChaptersScreen,
   Reader: () => ReaderScreen,
+  SermonMap: () => SermonMapScreen,
+  BookNotes: () => BookNotesScreen,
 };

@@ -1,0 +1,49 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatChapter, type PassageRef } from '../../../../core/scripture/passageRef';
+import { IconButton } from '../../../components/button';
+import { Icon } from '../../../components/icon';
+import { Text } from '../../../components/text';
+import { Touchable } from '../../../components/touchable';
+import { SPACE } from '../../../constants/layout';
+import { layout } from '../../../styles';
+import { useRouter } from '../../shared/routes';
+import { TranslationButton } from '../translationButton';
+import { AppearanceSheet } from './appearanceSheet';
+import { ChapterChooser } from './chapterChooser';
+
+interface Props {
+  passage: PassageRef;
+  onGoTo: (passage: PassageRef) => void;
+}
+
+export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
+  const router = useRouter();
+  const [sheet, setSheet] = useState<'chapter' | 'appearance' | null>(null);
+  const close = (): void => setSheet(null);
+  const title = formatChapter(passage.book, passage.chapter);
+  return (
+    <View style={styles.bar}>
+      <IconButton label="Back" icon="chevron-back" onPress={() => router.goBack()} />
+      <Touchable
+        label={`${title}, choose a chapter`}
+        onPress={() => setSheet('chapter')}
+        style={[layout.row, styles.title]}
+      >
+        <Text variant="serifLabel" numberOfLines={2} maxFontSizeMultiplier={1.5} style={layout.shrink}>
+          {title}
+        </Text>
+        <Icon name="chevron-down" size="meta" tone="hint" />
+      </Touchable>
+      <TranslationButton />
+      <IconButton label="Text size and paper" icon="text-outline" onPress={() => setSheet('appearance')} />
+      {sheet === 'chapter' && <ChapterChooser current={passage} onPick={onGoTo} onDismiss={close} />}
+      <AppearanceSheet visible={sheet === 'appearance'} onDismiss={close} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, paddingRight: SPACE.sm },
+  title: { flex: 1, gap: SPACE.xs },
+});

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colorThroughout } from '../../../../core/scripture/highlights';
+import { formatRef, packRef, type PassageRef, refsOverlap } from '../../../../core/scripture/passageRef';
+import { sermonsTouching } from '../../../../core/scripture/sermonMentions';
+import { Chip } from '../../../components/chips';
+import { LinkRow } from '../../../components/rows';
+import { Sheet } from '../../../components/sheet';
+import { Text } from '../../../components/text';
+import type { Marginalia } from '../../../store/chapter';
+import { layout } from '../../../styles';
+import { HighlightSwatches } from '../highlightSwatches';
+import { MarkDialog, type MarkDraft } from '../markDialog';
+import { ComparisonDialog } from './comparisonDialog';
+import { SermonList } from './sermonList';
+import { useVerseActions } from './useVerseActions';
+
+interface Props {
+  passage: PassageRef;
+  marginalia: Marginalia;
+  onDone: () => void;
+}
+
+const NOTE_PREVIEW = /^(.{80}).+/u;
+
+const previewOf = (note: string): string => note.replace(/\s+/g, ' ').replace(NOTE_PREVIEW, '$1…');
+
+export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactElement {
+  const { paint, copy, share, makeCard } = useVerseActions(passage, onDone);
+  const [draft, setDraft] = useState<MarkDraft | null>(null);
+  const [comparing, setComparing] = useState(false);
+  const touches = (mark: { ref: PassageRef }): boolean => refsOverlap(mark.ref, passage);
+  const saved = marginalia.passages.find((mark) => packRef(mark.ref) === packRef(passage));
+
+  return (
+    <>
+      <Sheet visible withoutScrim title={formatRef(passage)} onDismiss={onDone}>
+        <HighlightSwatches
+          current={colorThroughout(marginalia.highlights, passage)}
+          onPick={paint}
+          onClear={marginalia.highlights.some(touches) ? () => paint(null) : undefined}
+        />
+        <View style={[layout.wrap, styles.actions]}>
+          <Chip
+            icon="create-outline"
+            label="Add note"
+            onPress={() => setDraft({ kind: 'note', ref: passage })}
+          />
+          <Chip
+            icon={saved ? 'bookmark' : 'bookmark-outline'}
+            label={saved ? 'Edit label' : 'Save passage'}
+            onPress={() => setDraft({ kind: 'passage', ref: passage, ...saved })}
+          />
+          <Chip icon="copy-outline" label="Copy" onPress={copy} />
+          <Chip icon="share-outline" label="Share" onPress={share} />
+          <Chip icon="albums-outline" label="Make flashcard" onPress={makeCard} />
+          <Chip label="Compare" onPress={() => setComparing(true)} />
+        </View>
+        {marginalia.notes.filter(touches).map((note) => (
+          <LinkRow
+            key={note.id}
+            icon="document-text-outline"
+            label={previewOf(note.text)}
+            detail={`Your note on ${formatRef(note.ref)}`}
+            onPress={() => setDraft({ kind: 'note', ...note })}
+          />
+        ))}
+        <SermonList sermons={sermonsTouching(marginalia.mentions, passage)} shownAtFirst={2} />
+        <Text variant="meta" tone="hint">
+          Tap another verse to select a range.
+        </Text>
+      </Sheet>
+      {draft && <MarkDialog draft={draft} onSaved={onDone} onDismiss={() => setDraft(null)} />}
+      <ComparisonDialog visible={comparing} passage={passage} onDismiss={() => setComparing(false)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { rowGap: 0 } });
