@@ -1,4 +1,5 @@
-import { count, eq, inArray, isNull, lte, min, type SQL, sql } from 'drizzle-orm';
+import { endOfDay } from 'date-fns/endOfDay';
+import { and, count, eq, exists, inArray, isNull, lte, min, type SQL, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit/array';
 import type { CardProgress, CardText } from '../../core/cards/card';
 import type { Db } from './db';
@@ -12,7 +13,8 @@ const IN_ORDER_ADDED = sql`rowid`;
 const belongsTo = (noteId: string | null): SQL =>
   noteId === null ? isNull(flashcards.noteId) : eq(flashcards.noteId, noteId);
 
-const isDue = (now: Date): SQL => lte(flashcards.dueAt, now.getTime());
+/** By the day, so that after travel nothing comes due in the middle of one. */
+const isDue = (now: Date): SQL => lte(flashcards.dueAt, endOfDay(now).getTime());
 
 /** A new card is due at once. */
 export async function insertCard(db: Db, card: typeof flashcards.$inferInsert, now: Date): Promise<void> {
@@ -21,6 +23,10 @@ export async function insertCard(db: Db, card: typeof flashcards.$inferInsert, n
 
 export async function findCard(db: Db, id: string): Promise<Flashcard | null> {
   return (await db.select().from(flashcards).where(eq(flashcards.id, id)).get()) ?? null;
+}
+
+export async function hasVerseCard(db: Db, front: string): Promise<boolean> {
+  return (await db.$count(flashcards, and(belongsTo(null), eq(flashcards.front, front)))) > 0;
 }
 
 export async function changeCard(db: Db, id: string, changes: Partial<Flashcard>): Promise<void> {
@@ -68,6 +74,7 @@ export interface DueSummary {
   dueCount: number;
   /** Null when there are no cards at all. */
   firstDueAt: number | null;
+  hasVerseCards: boolean;
 }
 
 export async function summarizeDue(db: Db, now: Date): Promise<DueSummary> {
@@ -78,8 +85,13 @@ export async function summarizeDue(db: Db, now: Date): Promise<DueSummary> {
     .limit(MAX_DUE_COUNT + 1)
     .as('due');
   const first = db.select({ dueAt: min(flashcards.dueAt) }).from(flashcards);
+  const verseCards = db.select({ id: flashcards.id }).from(flashcards).where(belongsTo(null));
   return (await db
-    .select({ dueCount: count(), firstDueAt: sql<number | null>`${first}` })
+    .select({
+      dueCount: count(),
+      firstDueAt: sql<number | null>`${first}`,
+      hasVerseCards: exists(verseCards).mapWith(Boolean),
+    })
     .from(due)
     .get())!;
 }

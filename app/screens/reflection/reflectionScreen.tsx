@@ -1,4 +1,23 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../components/button';
+import { useCurrentReflection } from '../../store/reflection';
 import { Page } from '../shared/page';
+import { PendingPage } from '../shared/pendingPage';
+import { useRouter } from '../shared/routes';
+import { StepsPage } from './stepsPage';
+import { StreakOverview } from './streakOverview';
 
-export const ReflectionScreen = (): ReactElement => <Page title="Reflection">{null}</Page>; // SCAFFOLD
+export function ReflectionScreen(): ReactElement {
+  const router = useRouter();
+  const query = useCurrentReflection();
+  const reflection = query.data;
+
+  if (!reflection) return <PendingPage title="Daily Reflection" query={query} />;
+  return reflection.saved?.completedAt ? (
+    <Page title="Day complete" footer={<Button label="Done" onPress={() => router.goBack()} />}>
+      <StreakOverview />
+    </Page>
+  ) : (
+    <StepsPage key={reflection.date} reflection={reflection} />
+  );
+}

@@ -1,13 +1,17 @@
+import type { Deck } from '../../workflows/cards/reviewRound';
 import type { ScreenTable } from '../shared/routes';
 import { CardEditorScreen } from './cardEditorScreen';
 import { ReviewScreen } from './reviewScreen';
+import { VerseCardsScreen } from './verseCardsScreen';
 
 export type ReviewRoutes = {
-  Review: { noteId?: string } | undefined;
+  Review: Deck | undefined;
   CardEditor: { noteId: string } | { cardId: string };
+  VerseCards: undefined;
 };
 
 export const reviewScreens: ScreenTable<ReviewRoutes> = {
   Review: () => ReviewScreen,
   CardEditor: () => CardEditorScreen,
+  VerseCards: () => VerseCardsScreen,
 };
