@@ -14,16 +14,28 @@ import { HearIt } from '../note/hearIt';
 
 const NUDGE_SEC = 5;
 
-interface EdgeProps {
-  label: string;
+interface Props {
   noteId: string;
-  atSec: number;
   durationSec: number;
-  onMove: (toSec: number) => void;
+  /** Null for all of it. */
+  range: AudioRange | null;
+  onChange: (range: AudioRange | null) => void;
 }
 
-function Edge({ label, noteId, atSec, durationSec, onMove }: EdgeProps): ReactElement {
+interface EdgeProps extends Props {
+  range: AudioRange;
+  edge: keyof AudioRange;
+  label: string;
+}
+
+function Edge({ label, edge, range, noteId, durationSec, onChange }: EdgeProps): ReactElement {
   const palette = usePalette();
+  const atSec = range[edge];
+  const movedTo = (toSec: number): AudioRange => moveEdge(range, edge, toSec, durationSec);
+  const onMove = (toSec: number): void => onChange(movedTo(toSec));
+  const [before, after] =
+    edge === 'startSec' ? [palette.line, palette.accent] : [palette.accent, palette.line];
+
   return (
     <View>
       <View style={layout.row}>
@@ -44,13 +56,16 @@ function Edge({ label, noteId, atSec, durationSec, onMove }: EdgeProps): ReactEl
           aria-valuemax={Math.ceil(durationSec)}
           aria-valuenow={Math.floor(atSec)}
           aria-valuetext={formatAudioTime(atSec)}
-          value={atSec}
+          value={Math.ceil(atSec)}
+          lowerLimit={movedTo(0)[edge]}
+          upperLimit={Math.ceil(movedTo(durationSec)[edge])}
+          tapToSeek
           step={1}
           maximumValue={Math.ceil(durationSec)}
           onValueChange={onMove}
           thumbTintColor={palette.accent}
-          minimumTrackTintColor={palette.outline}
-          maximumTrackTintColor={palette.outline}
+          minimumTrackTintColor={before}
+          maximumTrackTintColor={after}
           style={styles.slider}
         />
         <IconButton
@@ -63,16 +78,8 @@ function Edge({ label, noteId, atSec, durationSec, onMove }: EdgeProps): ReactEl
   );
 }
 
-interface Props {
-  noteId: string;
-  durationSec: number;
-  /** Null for all of it. */
-  range: AudioRange | null;
-  onChange: (range: AudioRange | null) => void;
-}
-
-export function PartChooser({ range, onChange, ...audio }: Props): ReactElement {
-  const { durationSec } = audio;
+export function PartChooser(props: Props): ReactElement {
+  const { durationSec, range, onChange } = props;
   return (
     <>
       <SwitchRow
@@ -82,22 +89,8 @@ export function PartChooser({ range, onChange, ...audio }: Props): ReactElement 
         value={range !== null}
         onChange={(on) => onChange(on ? { startSec: 0, endSec: durationSec } : null)}
       />
-      {range && (
-        <>
-          <Edge
-            {...audio}
-            label="Start"
-            atSec={range.startSec}
-            onMove={(to) => onChange(moveEdge(range, 'startSec', to, durationSec))}
-          />
-          <Edge
-            {...audio}
-            label="End"
-            atSec={range.endSec}
-            onMove={(to) => onChange(moveEdge(range, 'endSec', to, durationSec))}
-          />
-        </>
-      )}
+      {range && <Edge {...props} range={range} edge="startSec" label="Start" />}
+      {range && <Edge {...props} range={range} edge="endSec" label="End" />}
     </>
   );
 }
