@@ -12,11 +12,14 @@ export const BOOKS_BY_NAME: ReadonlyMap<string, BookCode[]> = new Map([
   ['revelations', ['REV']],
 ]);
 
+/** In lower case, these are followed by a number more often in daily life than in a reference. */
+export const OFTEN_NUMBERED = words('numbers job mark');
+
 export const EVERYDAY_NAMES = words('numbers judges kings job mark acts revelation revelations');
 
 export const PERSONAL_NAMES = words(`
-  joshua ruth samuel ezra nehemiah esther isaiah jeremiah ezekiel daniel hosea joel amos obadiah jonah micah
-  zechariah malachi matthew luke john timothy titus philemon james peter jude`);
+  joshua ruth samuel ezra nehemiah esther job isaiah jeremiah ezekiel daniel hosea joel amos obadiah jonah micah
+  zechariah malachi matthew mark luke john timothy titus philemon james peter jude`);
 
 /** Narrows a name's books by the number said before it. With none, "John" is the gospel. */
 export function booksNumbered(books: BookCode[], number: number | undefined): BookCode[] {

@@ -6,12 +6,15 @@ import { takeBareNumber, takeChapterAndVerse } from './spokenNumbers';
 import { readVerseList } from './spokenVerses';
 
 const RETRACTIONS = words(
-  'sorry mean meant rather excuse pardon no correction oops scratch make should actually',
+  'sorry mean meant rather excuse pardon forgive no correction oops scratch make should actually',
 );
 const AROUND_RETRACTION = new Set([
   ...RETRACTIONS,
   ...words(`, . - ! ? i i'm me my bad or oh uh um well wait say to be that that's it it's is was in the`),
 ]);
+
+/** The apology may come last: "Acts 6, Acts 7 rather". */
+const AFTERTHOUGHTS = [['rather'], ['sorry'], [words('pardon excuse forgive'), 'me'], ['i', 'should', 'say']];
 
 /** A number alone replaces the last that was said: "verse 12, sorry, 13". */
 function readNumbersAlone(cursor: Cursor, { book, spans }: Citation): Citation | undefined {
@@ -41,8 +44,15 @@ export function readCorrection(
   wrong: Citation,
   readCitation: (cursor: Cursor) => Citation | undefined,
 ): Citation | undefined {
+  if (wrong.spans.length === 0) return undefined;
   const length = cursor.skip(AROUND_RETRACTION, 10);
-  if (wrong.spans.length === 0 || !cursor.sees(RETRACTIONS, -length, 0)) return undefined;
+  if (!cursor.sees(RETRACTIONS, -length, 0)) {
+    const restated = length <= 3 ? readCitation(cursor) : undefined;
+    cursor.take(',');
+    return restated && AFTERTHOUGHTS.some((phrase) => cursor.take(...phrase)) && !cursor.is('than')
+      ? amend(wrong, restated)
+      : undefined;
+  }
   // "Romans 8, no one can" retracts nothing, and "Romans 8. Actually, in Romans 5" only adds.
   const said = cursor.tokens.slice(cursor.at - length, cursor.at + 1).map(({ word }) => word);
   if (/no one$|^\. (well , )?actually/.test(said.join(' '))) return undefined;

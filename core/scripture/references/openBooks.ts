@@ -11,7 +11,7 @@ interface OpenBook {
   namedAt: number;
 }
 
-const WEIGHTS = { citations: 1, distance: -1, justNamed: 3 };
+const WEIGHTS = { citations: 1.5, distance: -1, justNamed: 3 };
 /** In tokens: "Luke tells us in chapter 2". */
 const JUST_NAMED = 8;
 

@@ -31,14 +31,14 @@ const TOO_UNLIKELY = 4;
 
 /** Log-odds that each sign adds to a chapter's being the one meant. */
 const WEIGHTS = {
-  visits: 1,
-  distance: -1,
-  turnedTo: 0.5,
+  visits: 1.5,
+  distance: -1.25,
+  turnedTo: 1,
   awaitsVerse: 2,
   onlyCited: -1,
   inReading: 1,
   outsideReading: -1,
-  follows: 1.5,
+  follows: 2,
   returns: 0.5,
 };
 
@@ -52,7 +52,7 @@ const standing = (open: OpenChapter, at: number): number =>
 function likelihood(open: OpenChapter, at: number, verse: number, isReturn: boolean): number {
   const { reading, verses, lastVisit } = open;
   const inReading = reading && verse >= reading.verseStart && verse <= reading.verseEnd;
-  const follows = verses !== undefined && verse >= verses.verseStart && verse <= verses.verseEnd + 3;
+  const follows = verses !== undefined && verse >= verses.verseStart - 1 && verse <= verses.verseEnd + 3;
   return (
     standing(open, at) +
     WEIGHTS.awaitsVerse * Number(lastVisit === 'chapter' && at - open.at <= 40) +
@@ -90,7 +90,8 @@ export class OpenChapters {
       turnedTo: false,
     };
     this.chapters.set(key, open);
-    if (open.at !== to) open.visits++;
+    // A bare verse was only inferred, so it counts for less: one wrong guess must not draw in the rest.
+    if (open.at !== to) open.visits += visit === 'verse' ? 0.5 : 1;
     open.at = to;
     open.lastVisit = visit;
     this.cursor.at = from;

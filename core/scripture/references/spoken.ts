@@ -1,10 +1,11 @@
-import { EVERYDAY_NAMES } from './bookNames';
+import { chapterCount } from '../books';
+import { EVERYDAY_NAMES, OFTEN_NUMBERED } from './bookNames';
 import { type Cursor, words } from './cursor';
 import type { Citation, NamedBook, Span } from './mention';
 import { LEAD_INS, readBook } from './spokenBooks';
 import { readChapters, readNumbersOfBook } from './spokenChapters';
-import { readVerses } from './spokenVerses';
-import { DETERMINERS, OF, PAUSE } from './vocabulary';
+import { FIRST, LAST, readVerses } from './spokenVerses';
+import { DETERMINERS, OF, PAUSE, SAYS } from './vocabulary';
 
 const BEFORE_LARGER_PART = words(`the paul's his apostle prophet st saint old new testament`);
 const BEFORE_CHAPTER = words(', . - and the uh um');
@@ -28,14 +29,16 @@ function readOrdinalPsalm(cursor: Cursor): Citation | undefined {
   if (!ordinal || !(cursor.take('psalm') || (cursor.take('division') && readHolder(cursor, readBook))))
     return undefined;
   // "The second psalm of ascent" and "the first psalm in our series" count from somewhere else.
-  if (ordinal <= 15 && (cursor.is(OF) || !cursor.isCapitalized(-1))) return undefined;
+  if (ordinal <= 15 && (cursor.is(OF) || cursor.peek().number || !cursor.isCapitalized(-1))) return undefined;
   return { book: { codes: ['PSA'], certain: true }, spans: [{ chapter: ordinal }] };
 }
 
 /** Numbers after a name that may be no book at all have to look more like a reference. */
 function readUnlabeledNumbers(cursor: Cursor, { codes, certain }: NamedBook): Span[] | undefined {
   const isEveryday = !certain && cursor.is(EVERYDAY_NAMES, -1) && !cursor.isCapitalized(-1);
-  const isLedInto = cursor.is(LEAD_INS, -2) || cursor.startsLine(-1);
+  const isLedInto = cursor.is(LEAD_INS, -2) || cursor.startsLine(-1) || cursor.is(SAYS, 1);
+  const isDoubtful = isEveryday && cursor.is(OFTEN_NUMBERED, -1) && !isLedInto;
+  if (isDoubtful && cursor.is('-', 1)) return undefined;
   if ((isEveryday && cursor.is(DETERMINERS, -2)) || (!certain && cursor.peek(-1).word.endsWith("'s")))
     return undefined;
 
@@ -43,7 +46,7 @@ function readUnlabeledNumbers(cursor: Cursor, { codes, certain }: NamedBook): Sp
   const paused = cursor.skip(HESITATIONS, 3) > 0 || cursor.take(PAUSE);
   const { spelled } = cursor.peek();
   const spans = cursor.startsLine() ? undefined : readNumbersOfBook(cursor, codes);
-  const needsVerse = (isEveryday && !isLedInto) || (paused && (!certain || spelled));
+  const needsVerse = isDoubtful || (paused && (!certain || spelled));
   if (!spans || !needsVerse || (hasVerses(spans) && !(paused && spelled && !certain))) return spans;
   const verses = readVersesAfter(cursor, spans);
   return verses && within(spans, verses);
@@ -68,6 +71,20 @@ const readVersesAfter = (cursor: Cursor, chapters: Span[] | undefined): Span[] |
     return readVerses(cursor, chapters?.at(-1)?.chapter);
   });
 
+/** In "chapter 2 in John 3", the book belongs with the number after it. */
+function readBookWithoutChapter(cursor: Cursor): NamedBook | undefined {
+  const book = readBook(cursor);
+  return cursor.peek().number && !cursor.peek().spelled ? undefined : book;
+}
+
+/** "The first five verses of John", "the last verse of Judges". */
+function chapterAtEdge({ codes }: NamedBook, edge: string): Span[] | undefined {
+  // "The last verse of the psalm" is in whichever psalm is open.
+  if (codes[0] === 'PSA') return undefined;
+  if (FIRST.has(edge)) return [{ chapter: 1 }];
+  return LAST.has(edge) && codes.length === 1 ? [{ chapter: chapterCount(codes[0]!) }] : undefined;
+}
+
 /** Puts verses into the last of the chapters named with them. */
 function within(chapters: Span[] = [], verses?: Span[]): Span[] {
   if (!verses) return chapters;
@@ -86,10 +103,12 @@ export function readSpoken(cursor: Cursor): Citation | undefined {
   let verses = readVerses(cursor);
   const psalm = readNext(readOrdinalPsalm);
   let chapters = psalm?.spans ?? readNext(readChapters);
-  const book = psalm?.book ?? readNext(readBook);
+  const book = psalm?.book ?? readNext(chapters ? readBookWithoutChapter : readBook);
   if (cursor.at === from) return undefined;
 
-  if (book) chapters ??= readChaptersAfter(cursor, book);
+  if (book)
+    chapters ??=
+      readChaptersAfter(cursor, book) ?? (verses && chapterAtEdge(book, cursor.tokens[from]!.word));
   if (!verses && !hasVerses(chapters)) {
     verses = readVersesAfter(cursor, chapters);
     if (verses) chapters ??= readHolder(cursor, readChapters);

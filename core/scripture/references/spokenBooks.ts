@@ -30,7 +30,8 @@ export function startsNumberedBook(cursor: Cursor): boolean {
   const number = bookNumberAt(cursor);
   const books = BOOKS_BY_NAME.get(cursor.peek(1).word);
   if (!number || !books || cursor.startsLine(1) || booksNumbered(books, number).length === 0) return false;
-  return !cursor.is(PERSONAL_NAMES, 1) || cursor.is(CHAPTER, 2) || cursor.peek(2).number !== undefined;
+  if (!cursor.is(PERSONAL_NAMES, 1) || (cursor.is('.', -1) && !cursor.isJoined())) return true;
+  return cursor.is(CHAPTER, 2) || cursor.peek(2).number !== undefined;
 }
 
 /** A word is taken for a misheard book only where nothing but a book would stand. */
@@ -60,6 +61,8 @@ export function readBook(cursor: Cursor): NamedBook | undefined {
   const name = cursor.peek().word.replace(/'s$/, '');
   const books = BOOKS_BY_NAME.get(name) ?? misheardAt(cursor, titled || number !== undefined);
   if (!books) return undefined;
+  // Nobody is called Acts or Numbers, so there a capital inside a sentence is enough.
+  const isTitle = cursor.isCapitalized() && !cursor.is('.', -1) && !cursor.startsLine();
   const isPossessive = !cursor.is(name);
   cursor.at++;
 
@@ -70,6 +73,7 @@ export function readBook(cursor: Cursor): NamedBook | undefined {
   if (isPossessive) titled = cursor.take(BOOK_KINDS) || titled;
 
   const codes = booksNumbered(books, number);
-  const certain = titled || number !== undefined || !(PERSONAL_NAMES.has(name) || EVERYDAY_NAMES.has(name));
+  const certain =
+    titled || number !== undefined || !(PERSONAL_NAMES.has(name) || (EVERYDAY_NAMES.has(name) && !isTitle));
   return codes.length > 0 ? { codes, certain } : undefined;
 }

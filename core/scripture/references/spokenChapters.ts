@@ -7,6 +7,7 @@ import { AND, CHAPTER, SAYS, THROUGH, VERSE } from './vocabulary';
 
 const BEFORE_VERSE = words(', . : - and colon');
 const BETWEEN_CHAPTERS = words(', ; and & or');
+const QUOTING = words('verse');
 const OH = words('oh o');
 /** "Matthew 5-7" is three chapters, and "John 3-16" is a verse. */
 const NEARBY_CHAPTERS = 3;
@@ -23,17 +24,12 @@ function takePsalmHundreds(cursor: Cursor): number | undefined {
 }
 
 /** "Romans 828". Digits run together when they sound like hundreds, so a verse of two digits is likeliest. */
-function splitRunTogether(books: BookCode[], digits: number): Span | undefined {
-  return [100, 10, 1000]
-    .filter((unit) => digits % unit >= unit / 10 || unit === 100)
-    .map((unit) => ({
-      chapter: Math.floor(digits / unit),
-      verse: digits % unit,
-      padded: digits % unit < unit / 10,
-    }))
-    .sort((a, b) => Number(a.padded) - Number(b.padded))
-    .map(({ chapter, verse }) => ({ chapter, verse }))
-    .find((span) => exists(books, span));
+function splitRunTogether(books: BookCode[], digits: number, rangeEnd = Infinity): Span | undefined {
+  // With a zero in the middle, "John 109" is 10:9 before it is 1:09.
+  const units = digits % 100 < 10 ? [10, 100, 1000] : [100, 10, 1000];
+  return units
+    .map((unit) => ({ chapter: Math.floor(digits / unit), verse: digits % unit }))
+    .find((span) => span.verse < rangeEnd && exists(books, span));
 }
 
 /** Whether the number after the mark at the cursor is a further chapter, and not this chapter's verse. */
@@ -48,7 +44,9 @@ function continuesWithChapter(cursor: Cursor, books: BookCode[], chapter: number
   if (!cursor.is('-') && !cursor.is(AND)) return !cursor.is(BEFORE_VERSE) || !next;
   if (!exists(books, { chapter: next })) return false;
   if (!exists(books, { chapter, verse: next })) return true;
-  return next > chapter && next <= chapter + NEARBY_CHAPTERS && !cursor.is(SAYS, 2) && !cursor.is(THROUGH, 2);
+  const readsAsVerse =
+    cursor.is(SAYS, 2) || cursor.sees(QUOTING, -7, -1) || (cursor.is(THROUGH, 2) && !!cursor.peek(3).number);
+  return next > chapter && next <= chapter + NEARBY_CHAPTERS && !readsAsVerse;
 }
 
 function readChapterList(cursor: Cursor, first: number, label: string): Span[] {
@@ -85,9 +83,12 @@ function takeUnlabeledVerse(cursor: Cursor): number | undefined {
 function readFromChapter(cursor: Cursor, books: BookCode[], first: number, label: string): Span[] {
   const isPsalm = books.length === 1 && books[0] === 'PSA';
   const chapter = (isPsalm && first === 1 && cursor.attempt(() => takePsalmHundreds(cursor))) || first;
-  // Some Bibles have a Psalm 151.
-  if (chapter > 100 && !exists(books, { chapter }) && !(isPsalm && chapter === 151)) {
-    const split = splitRunTogether(books, chapter);
+  // Some Bibles have a Psalm 151, and "Psalm 488, verse 2" is in a hymnal.
+  const isWholeNumber = cursor.sees(VERSE, 0, 2) || label === 'number' || (isPsalm && chapter === 151);
+  if (chapter > 100 && !isWholeNumber && !exists(books, { chapter })) {
+    const split =
+      (cursor.is(THROUGH) && splitRunTogether(books, chapter, cursor.peek(1).number)) ||
+      splitRunTogether(books, chapter);
     if (split) return readVerseList(cursor, split);
   }
   if (label === 'chapters' || continuesWithChapter(cursor, books, chapter)) {

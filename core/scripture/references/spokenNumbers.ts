@@ -26,7 +26,9 @@ export function takeLabeledNumber(cursor: Cursor): number | undefined {
 
 /** Whether nothing that it could count follows the number at the cursor. */
 export const standsAlone = (cursor: Cursor): boolean =>
-  !/^[a-z]/.test(cursor.peek(1).word) || [THROUGH, AND, SAYS].some((next) => cursor.is(next, 1));
+  !/^[a-z]/.test(cursor.peek(1).word) ||
+  cursor.startsLine(1) ||
+  [THROUGH, AND, SAYS].some((next) => cursor.is(next, 1));
 
 /**
  * The next number of a reference whose last was `previous`. Recognizers write one reference in one style,

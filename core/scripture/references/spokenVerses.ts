@@ -6,10 +6,13 @@ import { AND, CHAPTER, PAUSE, THROUGH, VERSE } from './vocabulary';
 export const FIRST = words('first opening');
 export const LAST = words('last final closing');
 
-const BEFORE_THROUGH = words(`, and we'll i'll we read reading continuing all the way right on down up`);
-const GOING = words('go going');
-const ENDING = words('end ending finishing concluding stopping');
-const AT = words('at with in');
+const BEFORE_THROUGH = words(`, and we'll i'll we read reading continuing all the way right on down up over`);
+const THROUGH_PHRASES = [
+  [words('end ending finishing concluding stopping'), words('at with in')],
+  [words('go going'), 'through'],
+  ['as', 'far', 'as'],
+];
+export const TOP = words('top beginning start');
 const BETWEEN_ITEMS = words(', and & or then also');
 const BEFORE_END_VERSE = words(', - and');
 const HALF_VERSES = words('a b c');
@@ -18,7 +21,7 @@ const HALF_VERSES = words('a b c');
 export const takeThrough = (cursor: Cursor): boolean =>
   cursor.attempt(() => {
     cursor.skip(BEFORE_THROUGH, 7);
-    return cursor.take(ENDING, AT) || cursor.take(GOING, 'through') || cursor.skip(THROUGH, 2) > 0;
+    return THROUGH_PHRASES.some((phrase) => cursor.take(...phrase)) || cursor.skip(THROUGH, 2) > 0;
   }) ?? false;
 
 function takeOrdinal(cursor: Cursor): number | undefined {
@@ -111,9 +114,16 @@ function readLabeledVerses(cursor: Cursor, chapter: number | undefined): Span[] 
   return verse ? readVerseList(cursor, pair ?? { chapter, verse }) : undefined;
 }
 
+/** "From the top down to verse 8". */
+function readVersesFromTop(cursor: Cursor): Span[] | undefined {
+  const endVerse = cursor.take(TOP) && takeThrough(cursor) && cursor.take(VERSE) && takeLabeledNumber(cursor);
+  return endVerse ? [{ verse: 1, endVerse }] : undefined;
+}
+
 /** Verses that are called verses. */
 export const readVerses = (cursor: Cursor, chapter?: number): Span[] | undefined =>
   cursor.attempt(() => readLabeledVerses(cursor, chapter)) ??
+  cursor.attempt(() => cursor.is('from', -2) && readVersesFromTop(cursor)) ??
   cursor.attempt(() => {
     const spans = cursor.attempt(() => readOrdinalVerses(cursor)) ?? readVersesAtEdge(cursor);
     // In "first, verse 9" and "the last verse 12", the number is what counts.

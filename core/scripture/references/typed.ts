@@ -3,14 +3,18 @@ import { type Cursor, words } from './cursor';
 import { countsSomething } from './lookAlikes';
 import type { Citation } from './mention';
 import { parseTyped } from './parser';
-import { ROMAN_PREFIXES, startsNumberedBook } from './spokenBooks';
+import { LEAD_INS, ROMAN_PREFIXES, startsNumberedBook } from './spokenBooks';
+import { standsAlone } from './spokenNumbers';
 import { plainText } from './tokens';
 import { AND, CHAPTER, THROUGH, VERSE } from './vocabulary';
 
 /** The parser knows these as abbreviations, but they are far more often just words. */
 const PLAIN_WORDS = words(
-  'is am he so re la ho ma mi ne ti ss ph ep act mar pro mic est song songs judge number',
+  'is am he so re la ho ma mi ne ti ss ph ep act mar pro mic est levi song songs judge number',
 );
+/** People's names and office shorthand, which need a verse or the company of a reference. */
+const SHORTHAND = words('dan matt phil josh jon zach zech rev ex gal col num');
+const APPOINTMENTS = words('call meet phone email ring');
 const LINKS = new Set([':', '.', ',', ';', ...AND, ...THROUGH, ...VERSE]);
 const SUFFIXES = words('a b c f ff');
 const VERSE_MARKS = words(': v vv vs');
@@ -58,6 +62,8 @@ const isClockTime = (cursor: Cursor): boolean =>
 export function readTyped(cursor: Cursor): Citation | undefined {
   const first = cursor.peek();
   const standsOut = cursor.isCapitalized() || cursor.startsLine();
+  const isLedInto = standsOut || cursor.is(LEAD_INS, -1) || !/^[a-z]/.test(cursor.peek(-1).word);
+  if (cursor.is(APPOINTMENTS, -1) && cursor.is(SHORTHAND)) return undefined;
   if (first.number || first.ordinal || ROMAN_PREFIXES.includes(first.word)) {
     cursor.at++;
     if (cursor.startsLine()) return undefined;
@@ -75,10 +81,13 @@ export function readTyped(cursor: Cursor): Citation | undefined {
   if (!hasVerse && (BOOKS_BY_NAME.has(name) || cursor.startsLine() || countsSomething(cursor)))
     return undefined;
 
+  if (SHORTHAND.has(name) && !hasVerse && !isLedInto && !standsAlone(cursor)) return undefined;
+
   const numbersStart = cursor.peek().start;
   cursor.at++;
   for (let count = 1; count < MOST_NUMBERS && cursor.attempt(() => takeLinkedNumber(cursor)); count++);
-  if (isClockTime(cursor)) return undefined;
+  if (isClockTime(cursor) || (cursor.isJoined() && /^[a-z]/.test(cursor.peek().word) && !hasVerse))
+    return undefined;
 
   const title = cursor.text.slice(first.start, nameEnd).replace(/^(one|two|three)\b/i, String(first.number));
   const numbers =

@@ -1,7 +1,8 @@
 import { words } from './cursor';
 
-export const CHAPTER = words('chapter chapters chap ch');
-export const VERSE = words('verse verses ver vs vv v');
+/** With the short forms that people type, and those that captions leave when they drop a syllable. */
+export const CHAPTER = words('chapter chapters chapt chap chpt chter chaper ch');
+export const VERSE = words('verse verses vers ver vs vv v');
 export const NUMBER = words('number numbers');
 export const THROUGH = words('to through thru till until -');
 export const AND = words('and & or');
