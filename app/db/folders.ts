@@ -1,7 +1,8 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { folderNameSchema, nameKey } from '../../core/library/names';
 import { UserError } from '../../core/userError';
 import type { Db } from './db';
+import { listOf } from './listOf';
 import { type Folder, folders, notes } from './schema';
 
 export type CountedFolder = Folder & { noteCount: number };
@@ -45,4 +46,12 @@ export async function removeFolder(db: Db, id: string): Promise<void> {
 export async function orderFolders(tx: Db, ids: string[]): Promise<void> {
   for (const [sortOrder, id] of ids.entries())
     await tx.update(folders).set({ sortOrder }).where(eq(folders.id, id));
+}
+
+/** A null `folderId` takes them out of their folders. */
+export async function moveNotes(db: Db, ids: string[], folderId: string | null, now: Date): Promise<void> {
+  await db
+    .update(notes)
+    .set({ folderId, updatedAt: now.getTime() })
+    .where(inArray(notes.id, listOf(ids)));
 }

@@ -21,7 +21,7 @@ interface StalePart {
   part: NotePart;
 }
 
-export const partsIn = (bits: number): NotePart[] =>
+const partsIn = (bits: number): NotePart[] =>
   (Object.keys(NOTE_PART) as NotePart[]).filter((part) => bits & NOTE_PART[part]);
 
 export const countStaleNotes = async (db: Db): Promise<number> => db.$count(indexedNotes, isStale);

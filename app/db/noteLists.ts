@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNull, like, lt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, like, lt, or, type SQL, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit/object';
 import { type Period, periodBounds } from '../../core/library/noteDate';
 import type { Db } from './db';
@@ -50,8 +50,8 @@ function preachedWithin(period: Period): SQL | undefined {
 export const passesFilter = ({ folderId, speaker, series, period }: NoteFilter): SQL | undefined =>
   and(
     folderId ? eq(notes.folderId, folderId) : undefined,
-    speaker ? eq(notes.speaker, speaker) : undefined,
-    series ? eq(notes.series, series) : undefined,
+    speaker ? sql`${notes.speaker} = ${speaker} COLLATE NOCASE` : undefined,
+    series ? sql`${notes.series} = ${series} COLLATE NOCASE` : undefined,
     period ? preachedWithin(period) : undefined,
   );
 

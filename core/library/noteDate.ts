@@ -1,8 +1,9 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { localDateOf } from '../localDate';
 
-export interface Dated {
+interface Dated {
   /** A local date, YYYY-MM-DD. */
   preachedOn: string | null;
   createdAt: number;
@@ -11,11 +12,15 @@ export interface Dated {
 /** A year, "2027", or a month, "2027-01". */
 export type Period = string;
 
-const isYear = (period: Period): boolean => !period.includes('-');
+export const yearOf = (period: Period): Period => period.slice(0, 4);
+
+const isYear = (period: Period): boolean => period === yearOf(period);
 
 /** When the sermon was preached, or else when its note was made. */
 export const sermonDate = ({ preachedOn, createdAt }: Dated): number =>
   preachedOn ? parseISO(preachedOn).getTime() : createdAt;
+
+export const monthOf = (note: Dated): Period => (note.preachedOn ?? localDateOf(note.createdAt)).slice(0, 7);
 
 export const formatNoteDate = (moment: Date | number): string => format(moment, 'MMM d, yyyy');
 

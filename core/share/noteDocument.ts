@@ -44,3 +44,15 @@ export const withParts = (document: NoteDocument, isChosen: (part: SharePart) =>
   ...document,
   sections: document.sections.filter(({ part }) => isChosen(part)),
 });
+
+const PREVIEWED_PARAGRAPHS = 3;
+
+/** For a preview: all of it but the rest of a long transcript. */
+export const abridged = (document: NoteDocument): NoteDocument => ({
+  ...document,
+  sections: document.sections.map(({ part, blocks }) => {
+    const rest: Block = { kind: 'aside', text: 'The preview stops here. The whole transcript is shared.' };
+    const isLong = part === 'transcript' && blocks.length > PREVIEWED_PARAGRAPHS;
+    return { part, blocks: isLong ? [...blocks.slice(0, PREVIEWED_PARAGRAPHS), rest] : blocks };
+  }),
+});

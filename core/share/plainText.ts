@@ -1,6 +1,6 @@
 import { type Block, type NoteDocument, SHARE_PARTS } from './noteDocument';
 
-function blockAsText(block: Block): string {
+export function blockAsText(block: Block): string {
   switch (block.kind) {
     case 'paragraph':
       return block.time ? `[${block.time}] ${block.text}` : block.text;

@@ -1,10 +1,16 @@
 import type { ScreenTable } from '../shared/routes';
+import { FolderOrderScreen } from './folderOrderScreen';
+import { FolderScreen } from './folderScreen';
 import { ShareScreen } from './shareScreen';
 
 export type LibraryRoutes = {
+  Folder: { folderId: string };
+  FolderOrder: undefined;
   Share: { noteId: string };
 };
 
 export const libraryScreens: ScreenTable<LibraryRoutes> = {
+  Folder: () => FolderScreen,
+  FolderOrder: () => FolderOrderScreen,
   Share: () => ShareScreen,
 };

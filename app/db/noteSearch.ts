@@ -1,0 +1,106 @@
+import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { findExcerpt } from '../../core/library/excerpt';
+import { type NoteQuery, parseNoteQuery } from '../../core/library/noteQuery';
+import { formatRef, type PassageRef } from '../../core/scripture/passageRef';
+import { MATCH_END, MATCH_START } from '../../core/search/snippet';
+import type { Db } from './db';
+import { readPartLines } from './indexedText';
+import { listOf } from './listOf';
+import {
+  listNotes,
+  type NoteFilter,
+  type NoteSummary,
+  passesFilter,
+  selectSummaries,
+  type Slice,
+} from './noteLists';
+import { matchNotes, type NoteMatch } from './noteMatches';
+import { touchesAny } from './noteReferences';
+import { NOTE_PART, type NotePart, type NoteReference, noteReferences, notes } from './schema';
+
+/** Where a snippet is best taken from: the user's own words, then the preacher's, then the model's. */
+const SHOWN_FIRST: NotePart[] = ['typed', 'transcript', 'slides', 'ai', 'cards', 'heading'];
+const EVERY_ROW: Slice = { limit: -1, offset: 0 };
+
+export interface NoteCriteria extends NoteFilter {
+  /** As it was typed in the search field. */
+  text: string;
+}
+
+/** Why a note was found. */
+export interface Excerpt {
+  snippet: string;
+  place: NotePart | NoteReference['origin'];
+  /** Set when the note should open at this moment of its audio. */
+  atSec: number | null;
+}
+
+export interface FoundNote extends NoteSummary {
+  excerpt?: Excerpt | null;
+}
+
+export interface NotePage {
+  /** Of all pages. */
+  total: number;
+  notes: FoundNote[];
+  /** True when text or a filter other than the folder may have left notes out. */
+  narrowed: boolean;
+}
+
+async function passageExcerpt(db: Db, noteId: string, passages: PassageRef[]): Promise<Excerpt | null> {
+  const mentions = await db
+    .select()
+    .from(noteReferences)
+    .where(and(eq(noteReferences.noteId, noteId), touchesAny(passages)))
+    .orderBy(isNull(noteReferences.atSec), desc(eq(noteReferences.origin, 'heard')), noteReferences.atSec);
+  const [first] = mentions;
+  const named = new Set(mentions.map(({ ref }) => MATCH_START + formatRef(ref) + MATCH_END));
+  return first ? { snippet: [...named].join(', '), place: first.origin, atSec: first.atSec } : null;
+}
+
+async function wordExcerpt(db: Db, { id, parts }: NoteMatch, query: NoteQuery): Promise<Excerpt | null> {
+  const place = SHOWN_FIRST.find((part) => parts & NOTE_PART[part]);
+  if (!place) return null;
+  const found = findExcerpt(await readPartLines(db, id, place), query);
+  return found && { snippet: found.snippet, place, atSec: place === 'transcript' ? found.atSec : null };
+}
+
+async function excerptOf(db: Db, match: NoteMatch, query: NoteQuery): Promise<Excerpt | null> {
+  const ofPassage = query.passages.length > 0 ? await passageExcerpt(db, match.id, query.passages) : null;
+  return ofPassage ?? wordExcerpt(db, match, query);
+}
+
+/** One page of the Library: every note that passes the filter or, with text, those that hold it. */
+export async function findNotePage(
+  db: Db,
+  { text, ...filter }: NoteCriteria,
+  slice: Slice,
+): Promise<NotePage> {
+  const query = parseNoteQuery(text);
+  if (!query) {
+    return {
+      total: await db.$count(notes, passesFilter(filter)),
+      notes: await listNotes(db, filter, slice),
+      narrowed: Boolean(filter.speaker ?? filter.series ?? filter.period),
+    };
+  }
+  const { total, matches } = await matchNotes(db, query, filter, slice);
+  const summaries = await selectSummaries(db, {
+    where: inArray(notes.id, listOf(matches.map(({ id }) => id))),
+  });
+  const found: FoundNote[] = [];
+  for (const match of matches) {
+    const summary = summaries.find(({ id }) => id === match.id);
+    if (summary) found.push({ ...summary, excerpt: await excerptOf(db, match, query) });
+  }
+  return { total, notes: found, narrowed: true };
+}
+
+/** The notes on all pages. */
+export async function findNoteIds(db: Db, { text, ...filter }: NoteCriteria): Promise<string[]> {
+  const query = parseNoteQuery(text);
+  const rows = query
+    ? (await matchNotes(db, query, filter, EVERY_ROW)).matches
+    : await db.select({ id: notes.id }).from(notes).where(passesFilter(filter));
+  return rows.map(({ id }) => id);
+}

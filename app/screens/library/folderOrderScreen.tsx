@@ -1,0 +1,130 @@
+import { type ReactElement, useState } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { Button, IconButton } from '../../components/button';
+import { Icon } from '../../components/icon';
+import { Text } from '../../components/text';
+import { RADIUS, SPACE } from '../../constants/layout';
+import { type CountedFolder, orderFolders } from '../../db/folders';
+import { useFolders } from '../../store/library';
+import { useServices } from '../../store/services';
+import { useAction } from '../../store/useAction';
+import { layout, themedSheet } from '../../styles';
+import { Loaded } from '../shared/loaded';
+import { Page } from '../shared/page';
+import type { ScreenProps } from '../shared/routes';
+import { FolderLabel } from './folderLabel';
+
+const HOLD_MS = 150;
+
+interface RowProps {
+  folder: CountedFolder;
+  order: CountedFolder[];
+  lifted: boolean;
+  onLift: () => void;
+  onReorder: (order: CountedFolder[]) => void;
+}
+
+function MovableRow({ folder, order, lifted, onLift, onReorder }: RowProps): ReactElement {
+  const styles = useSheet();
+  const position = order.findIndex(({ id }) => id === folder.id);
+
+  function moveTo(target: number): void {
+    const next = order.filter(({ id }) => id !== folder.id);
+    next.splice(target, 0, folder);
+    onReorder(next);
+    AccessibilityInfo.announceForAccessibility(`${folder.name} is now ${target + 1} of ${order.length}`);
+  }
+
+  return (
+    <View style={[styles.row, lifted && styles.lifted]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        delayLongPress={HOLD_MS}
+        onLongPress={onLift}
+        style={styles.grip}
+      >
+        <Icon name="reorder-three" size="tab" tone="inactive" />
+        <FolderLabel folder={folder} />
+      </Pressable>
+      <IconButton
+        label={`Move ${folder.name} up`}
+        icon="arrow-up"
+        disabled={position === 0}
+        onPress={() => moveTo(position - 1)}
+      />
+      <IconButton
+        label={`Move ${folder.name} down`}
+        icon="arrow-down"
+        disabled={position === order.length - 1}
+        onPress={() => moveTo(position + 1)}
+      />
+    </View>
+  );
+}
+
+export function FolderOrderScreen({ navigation }: ScreenProps<'FolderOrder'>): ReactElement {
+  const styles = useSheet();
+  const { library, device } = useServices();
+  const folders = useFolders();
+  const [draft, setDraft] = useState<CountedFolder[] | null>(null);
+  const order = draft ?? folders.data ?? [];
+  const changed = order.some(({ id }, position) => id !== folders.data?.[position]?.id);
+  const save = useAction(async () => {
+    const ids = order.map(({ id }) => id);
+    await library.transaction((tx) => orderFolders(tx, ids));
+    navigation.goBack();
+  });
+
+  const footer = (
+    <View style={layout.row}>
+      <Button kind="outlined" label="Cancel" onPress={() => navigation.goBack()} style={layout.fill} />
+      <Button label="Save" disabled={!changed} busy={save.busy} onPress={save.run} style={layout.fill} />
+    </View>
+  );
+  return (
+    <Page title="Reorder folders" footer={footer} scroll={false}>
+      <Text variant="secondary" tone="hint" style={layout.gutter}>
+        Hold a folder and drag it, or use the arrows.
+      </Text>
+      <Loaded query={folders}>
+        {() => (
+          <DraggableFlatList
+            data={order}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, drag, isActive }) => (
+              <MovableRow folder={item} order={order} lifted={isActive} onLift={drag} onReorder={setDraft} />
+            )}
+            onDragBegin={() => device.haptic('tap')}
+            onDragEnd={({ data }) => setDraft(data)}
+            activationDistance={SPACE.md}
+            containerStyle={layout.fill}
+            contentContainerStyle={styles.rows}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+const useSheet = themedSheet((palette) => ({
+  rows: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: SPACE.xs,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+  },
+  lifted: { backgroundColor: palette.accentWash, boxShadow: `0 2px 8px -2px ${palette.scrim}` },
+  grip: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    padding: SPACE.md,
+    userSelect: 'none',
+  },
+}));

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/text';
+import { TARGET } from '../../constants/layout';
+import { layout } from '../../styles';
+
+interface Props {
+  title: string;
+  count: number;
+  /** A control at the end of the line. */
+  children?: ReactNode;
+}
+
+export const ListHeading = ({ title, count, children }: Props): ReactElement => (
+  <View style={[layout.wrap, styles.line]}>
+    <Text variant="subtitle" role="heading">
+      {title}
+      {count > 0 && <Text tone="hint">{`  ${count.toLocaleString('en-US')}`}</Text>}
+    </Text>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'space-between', alignContent: 'center', minHeight: TARGET },
+});

@@ -1,0 +1,72 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/layout';
+import type { FoundNote } from '../../db/noteSearch';
+import { layout } from '../../styles';
+import { useRouter } from '../shared/routes';
+import { describeExcerpt, NoteExcerpt } from './noteExcerpt';
+import { NoteMenu } from './noteMenu';
+import { NoteCard } from './noteRow';
+import type { NoteSelection } from './useNoteSelection';
+
+interface Props {
+  notes: FoundNote[];
+  /** Names what is listed. When it changes, the list returns to its top. */
+  listing: string;
+  selection: NoteSelection;
+  empty: ReactElement;
+  onEndReached: () => void;
+  /** Scrolls with the notes, above them. */
+  children: ReactNode;
+}
+
+export function NoteList({ notes, listing, selection, empty, onEndReached, children }: Props): ReactElement {
+  const router = useRouter();
+  const list = useRef<FlashListRef<FoundNote>>(null);
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop(), [listing]);
+
+  const open = ({ id, excerpt }: FoundNote): void =>
+    router.navigate('Note', { noteId: id, atSec: excerpt?.atSec ?? undefined });
+
+  return (
+    <>
+      <FlashList
+        ref={list}
+        data={notes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: note }) => (
+          <View style={[layout.gutter, styles.item]}>
+            <NoteCard
+              note={note}
+              checked={selection.ids?.includes(note.id)}
+              detail={note.excerpt ? describeExcerpt(note.excerpt) : undefined}
+              onPress={() => (selection.ids ? selection.toggle(note.id) : open(note))}
+              onLongPress={() => selection.toggle(note.id)}
+              onMenu={() => setMenuFor(note.id)}
+            >
+              {note.excerpt && <NoteExcerpt excerpt={note.excerpt} />}
+            </NoteCard>
+          </View>
+        )}
+        ListHeaderComponent={<View style={[layout.gutter, styles.header]}>{children}</View>}
+        ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={0.5}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+      {menuFor && <NoteMenu noteId={menuFor} visible onDismiss={() => setMenuFor(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
+  item: { paddingBottom: SPACE.md },
+  empty: { paddingTop: SPACE.section * 2 },
+});

@@ -1,0 +1,88 @@
+import { maxBy, sortBy } from 'es-toolkit/array';
+import { MATCH_END, MATCH_START } from '../search/snippet';
+import type { NoteQuery, Phrase } from './noteQuery';
+import { joinLines, timeAtOffset, type TimedLine } from './timedLine';
+
+const CHARACTERS_BEFORE = 36;
+const CHARACTERS_AFTER = 72;
+/** Of a word's many places in a sermon, only this many compete to be shown. */
+const MAX_CANDIDATES = 40;
+
+const WORD_CHARACTER = /[\p{L}\p{N}]/u;
+const ACCENTED_LATIN = /[\u00c0-\u024f\u1e00-\u1eff]/g;
+
+interface Span {
+  start: number;
+  end: number;
+}
+
+/** Drops case and accents as the index does, leaving every character at its offset. */
+const fold = (text: string): string =>
+  text.replace(ACCENTED_LATIN, (letter) => letter.normalize('NFD')[0]!).toLowerCase();
+
+const isInWord = (text: string, offset: number): boolean => WORD_CHARACTER.test(text.charAt(offset));
+
+function finderOf({ words, prefix }: Phrase): (folded: string) => Span[] {
+  const sequence = words.map((word) => fold(word.normalize())).join('[^\\p{L}\\p{N}]+');
+  const pattern = new RegExp(prefix ? `${sequence}[\\p{L}\\p{M}\\p{N}]*` : sequence, 'gu');
+  return (folded) => {
+    const spans: Span[] = [];
+    for (const { 0: found, index: start } of folded.matchAll(pattern)) {
+      const end = start + found.length;
+      if (!isInWord(folded, start - 1) && !isInWord(folded, end)) spans.push({ start, end });
+      if (spans.length === MAX_CANDIDATES) break;
+    }
+    return spans;
+  };
+}
+
+/** Whole words on either side of a match. */
+function surroundings(text: string, match: Span): Span {
+  let start = Math.max(0, match.start - CHARACTERS_BEFORE);
+  let end = Math.min(text.length, match.end + CHARACTERS_AFTER);
+  while (start < match.start && /\S/.test(text.charAt(start - 1))) start++;
+  while (end > match.end && /\S/.test(text.charAt(end))) end--;
+  return { start, end };
+}
+
+function mark(text: string, matches: Span[]): string {
+  let marked = '';
+  let done = 0;
+  for (const { start, end } of sortBy(matches, ['start'])) {
+    if (start < done) continue;
+    marked += text.slice(done, start) + MATCH_START + text.slice(start, end) + MATCH_END;
+    done = end;
+  }
+  return marked + text.slice(done);
+}
+
+/** The stretch of the lines that best shows why they were found, with its matches marked. */
+export function findExcerpt(
+  lines: TimedLine[],
+  query: NoteQuery,
+): { snippet: string; atSec: number | null } | null {
+  const composed = lines.map((line) =>
+    /[\u0300-\u036f]/.test(line.text) ? { ...line, text: line.text.normalize() } : line,
+  );
+  const text = joinLines(composed);
+  const folded = fold(text);
+  const finders = [query.whole, ...query.terms].map(finderOf);
+  const matchesIn = ({ start, end }: Span): Span[][] => finders.map((find) => find(folded.slice(start, end)));
+
+  const best =
+    finders[0]!(folded)[0] ??
+    maxBy(
+      finders[1]!(folded),
+      (match) => matchesIn(surroundings(text, match)).filter((spans) => spans[0]).length,
+    );
+  if (!best) return null;
+
+  const shown = surroundings(text, best);
+  const marked = mark(text.slice(shown.start, shown.end), matchesIn(shown).flat())
+    .replace(/\s+/g, ' ')
+    .trim();
+  return {
+    snippet: `${shown.start > 0 ? '…' : ''}${marked}${shown.end < text.length ? '…' : ''}`,
+    atSec: timeAtOffset(composed, best.start),
+  };
+}

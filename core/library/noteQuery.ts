@@ -1,0 +1,51 @@
+import { sortBy } from 'es-toolkit/array';
+import type { PassageRef } from '../scripture/passageRef';
+import { parseReferenceQuery } from '../scripture/referenceQuery';
+import { parseSearchTerms, type SearchTerm } from '../search/searchTerms';
+
+/** Words side by side. The last may be only the beginning of a word. */
+export interface Phrase {
+  words: string[];
+  prefix: boolean;
+}
+
+export interface NoteQuery {
+  /** All that was typed. Notes that hold it word for word come first. */
+  whole: Phrase;
+  /** Each must be somewhere in a note. The longest, likely the rarest, is first. */
+  terms: Phrase[];
+  /** Set when all that was typed is a letter or two, which may begin a word of a title. */
+  initials: string | null;
+  /** Not empty when all that was typed is a reference. */
+  passages: PassageRef[];
+}
+
+/** So many words begin with these that a search for all of them would be slow and find every note. */
+const TOO_SHORT = /^[a-z]{1,2}$/;
+
+const isBarelyBegun = ({ words, unfinished }: SearchTerm): boolean =>
+  unfinished && TOO_SHORT.test(words.join(' '));
+
+const phraseOf = ({ words, unfinished }: SearchTerm): Phrase => ({
+  words,
+  prefix: unfinished && !TOO_SHORT.test(words.at(-1)!),
+});
+
+/** Null when the text holds no word. */
+export function parseNoteQuery(typed: string): NoteQuery | null {
+  const terms = parseSearchTerms(typed);
+  const last = terms.at(-1);
+  if (!last) return null;
+
+  const passages = /\d/.test(typed) && !last.quoted ? parseReferenceQuery(typed) : [];
+  const required = isBarelyBegun(last) && terms.length > 1 ? terms.slice(0, -1) : terms;
+  return {
+    whole: {
+      words: terms.flatMap(({ words }) => words),
+      prefix: phraseOf(last).prefix && passages.length === 0,
+    },
+    terms: sortBy(required.map(phraseOf), [({ words }) => -words.join('').length]),
+    initials: isBarelyBegun(last) && terms.length === 1 ? last.words[0]! : null,
+    passages,
+  };
+}
