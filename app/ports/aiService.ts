@@ -41,6 +41,5 @@ export interface AiService {
   getJob(uid: string, remoteId: string, signal?: AbortSignal): Promise<JobReply>;
   /** Cancels an upload or a job, or discards a finished one. Succeeds when there is none. */
   deleteJob(uid: string, remoteId: string): Promise<void>;
-  /** Null until the service has published its notice. */
-  readTerms(uid: string): Promise<ServiceTerms | null>;
+  readTerms(uid: string): Promise<ServiceTerms>;
 }

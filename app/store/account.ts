@@ -22,11 +22,13 @@ export function useStanding(): Standing {
   const { account: service, clock, device } = useServices();
   const { account, terms } = useStore(service.store);
   const uid = account?.uid;
-  const { isFetching, refetch } = useQuery({
+  const { isFetching, failureCount, refetch } = useQuery({
     queryKey: ['standing', uid],
     queryFn: () => service.refresh().then(() => null),
     enabled: uid !== undefined,
     staleTime: 0,
+    // A new service publishes its notice moments after its first sign-up.
+    retry: 5,
   });
 
   useEffect(
@@ -38,6 +40,6 @@ export function useStanding(): Standing {
     notice: terms?.notice ?? null,
     allowance:
       terms && account && allowanceOf(terms.user, terms.notice, account.emailVerified, clock.now().getTime()),
-    asking: isFetching,
+    asking: isFetching && failureCount === 0,
   };
 }

@@ -88,7 +88,7 @@ export function createAiService(
       const [user = {}, notice] = await inFirestore(uid, () =>
         Promise.all([read(userPath(uid)), read(NOTICE_PATH)]),
       );
-      return notice ? { user: userSchema.parse(user), notice: noticeSchema.parse(notice) } : null;
+      return { user: userSchema.parse(user), notice: noticeSchema.parse(notice) };
     },
   };
 }

@@ -107,8 +107,9 @@ export function createAccountService(context: Pick<Context, 'cloud' | 'storage'>
     refresh: () =>
       whileSignedIn(async (uid) => {
         const account = await cloud().auth.reload(uid);
+        if (isPresent(uid)) await remember({ account });
         const terms = await cloud().ai.readTerms(uid);
-        if (isPresent(uid)) await remember({ account, terms });
+        if (isPresent(uid)) await remember({ terms });
       }),
     deleteAccount: (password) =>
       whileSignedIn(async (uid) => {
