@@ -17,6 +17,11 @@ export async function findNote(db: Db, id: string): Promise<Note | null> {
   return (await db.select().from(notes).where(eq(notes.id, id)).get()) ?? null;
 }
 
+/** Oldest first. */
+export async function listNoteIds(db: Db): Promise<string[]> {
+  return (await db.select({ id: notes.id }).from(notes).orderBy(notes.createdAt)).map(({ id }) => id);
+}
+
 export async function changeNote(db: Db, id: string, changes: NoteChanges, now: Date): Promise<void> {
   await db
     .update(notes)

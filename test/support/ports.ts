@@ -6,7 +6,8 @@ import { createMediaStore } from '../../app/adapters/mediaStore';
 import { openContext } from '../../app/workflows/context';
 import { createNodeDatabases } from '../../dev/node/databases';
 import { createNodeFileStore } from '../../dev/node/fileStore';
-import { fakeClock, fakeDevice, fakeStorage } from './fakes/device';
+import { memoryStorage } from '../../dev/node/storage';
+import { fakeClock, fakeDevice } from './fakes/device';
 import { fakeNetwork } from './fakes/network';
 import { fakeNotifier } from './fakes/notifier';
 import { fakePhotoSource } from './fakes/photoSource';
@@ -38,7 +39,7 @@ export function testPorts({ root = tempFolder(), ...overrides } = {}) {
     databases: createNodeDatabases(join(root, 'library.db')),
     files,
     media: createMediaStore(files),
-    storage: fakeStorage(),
+    storage: memoryStorage(),
     clock: fakeClock(),
     device: fakeDevice(),
     recorder: fakeRecorder(files),

@@ -8,17 +8,6 @@ export function fakeClock(start = new Date(2027, 0, 10, 10, 30)) {
   };
 }
 
-export function fakeStorage() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-    clear: async () => items.clear(),
-  };
-}
-
 export function fakeDevice() {
   const listeners = new Set();
   return {

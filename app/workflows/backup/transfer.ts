@@ -1,0 +1,48 @@
+import { localDateOf } from '../../../core/localDate';
+import { UserError } from '../../../core/userError';
+import { TEMP_FOLDER } from '../../ports/fileStore';
+import type { Services } from '../services';
+import type { Manifest } from './manifest';
+import type { OnProgress } from './progress';
+import { restoreBackup } from './restoreBackup';
+import { type BackupOptions, writeBackup } from './writeBackup';
+
+const ZIP = 'application/zip';
+
+/** Providers label a zip in several ways, and some not at all. */
+const PICKED_TYPES = [ZIP, 'application/x-zip-compressed', 'application/octet-stream'];
+
+/** An open recording has no audio file yet, and must not wait on the database behind a long restore. */
+async function settle({ recording, drafts }: Services): Promise<void> {
+  if (recording.store.getState().noteId) throw new UserError('Finish the recording first.');
+  await drafts.flush();
+}
+
+/** Makes a backup and offers it through the share sheet. */
+export async function shareBackup(services: Services, options: BackupOptions): Promise<void> {
+  const { files, sharing, preferences, clock } = services;
+  const name = `Sundayleaf-${localDateOf(clock.now())}.zip`;
+  const path = `${TEMP_FOLDER}/${name}`;
+  await settle(services);
+  await files.remove(path);
+  try {
+    await writeBackup(services, path, options);
+    await sharing.shareFile({ url: await files.urlOf(path), name, mimeType: ZIP });
+  } catch (error) {
+    await files.remove(path);
+    throw error;
+  }
+  await preferences.change({ lastBackupAt: clock.now().getTime() });
+}
+
+/** Null when no file was picked. */
+export async function pickAndRestore(services: Services, onProgress?: OnProgress): Promise<Manifest | null> {
+  await settle(services);
+  const picked = await services.filePicker.pick(PICKED_TYPES);
+  if (!picked) return null;
+  try {
+    return await restoreBackup(services, picked.location, onProgress);
+  } finally {
+    await services.files.remove(picked.location);
+  }
+}

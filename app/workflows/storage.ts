@@ -1,0 +1,60 @@
+import { audioPartsOf } from '../../core/notes/note';
+import { UserError } from '../../core/userError';
+import type { Db } from '../db/db';
+import { markDiscarded } from '../db/discardedFiles';
+import { changeNote, findNote } from '../db/notes';
+import { type AudioNote, databaseSize, listAudioNotes, listPhotoUris } from '../db/storage';
+import type { Context } from './context';
+import { sweepDiscarded } from './sweep';
+
+export type SizedAudio = AudioNote & { bytes: number };
+
+export interface StorageUse {
+  /** Largest first. */
+  audio: SizedAudio[];
+  photoBytes: number;
+  databaseBytes: number;
+}
+
+export async function measureStorage(
+  { library, files }: Pick<Context, 'library' | 'files'>,
+  db: Db = library.db,
+): Promise<StorageUse> {
+  async function sizeOf(uris: string[]): Promise<number> {
+    let bytes = 0;
+    for (const uri of uris) bytes += (await files.size(uri)) ?? 0;
+    return bytes;
+  }
+
+  const audio: SizedAudio[] = [];
+  for (const note of await listAudioNotes(db)) {
+    audio.push({ ...note, bytes: await sizeOf(audioPartsOf(note).map(({ uri }) => uri)) });
+  }
+  return {
+    audio: audio.sort((a, b) => b.bytes - a.bytes),
+    photoBytes: await sizeOf(await listPhotoUris(db)),
+    databaseBytes: await databaseSize(db),
+  };
+}
+
+/** Frees the audio's space. The note keeps its text, photos, transcript and cards. */
+export async function removeAudio(
+  context: Pick<Context, 'library' | 'media' | 'clock'>,
+  noteId: string,
+): Promise<void> {
+  await context.library.transaction(async (tx) => {
+    const note = await findNote(tx, noteId);
+    if (!note) return;
+    if (note.status === 'queued' || note.status === 'processing') {
+      throw new UserError(
+        'This audio is being processed. Wait for that to finish, or cancel it in the note.',
+      );
+    }
+    await markDiscarded(
+      tx,
+      audioPartsOf(note).map(({ uri }) => uri),
+    );
+    await changeNote(tx, noteId, { audioUri: null, audioParts: null }, context.clock.now());
+  });
+  await sweepDiscarded(context);
+}

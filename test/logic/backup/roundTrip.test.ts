@@ -1,0 +1,158 @@
+import { copyFileSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import fc from 'fast-check';
+import { addFolder } from '../../../app/db/folders';
+import { streakOn } from '../../../app/db/streak';
+import { withWriter } from '../../../app/ports/withWriter';
+import { restoreBackup } from '../../../app/workflows/backup/restoreBackup';
+import { shareBackup } from '../../../app/workflows/backup/transfer';
+import { readZip } from '../../../app/workflows/backup/zip';
+import { deleteEverything } from '../../../app/workflows/deleteEverything';
+import { indexStaleNotes } from '../../../app/workflows/noteIndex/noteIndexer';
+import { currentReflection } from '../../../app/workflows/reflection/currentReflection';
+import { measureStorage, removeAudio } from '../../../app/workflows/storage';
+import { addFullNote, addMarksAndDays } from '../../support/fullLibrary';
+import { allRows, filesUnder, libraryState } from '../../support/libraryState';
+import { tempFolder, testContext } from '../../support/ports';
+import { launchServices } from '../../support/services';
+
+const DAY_MS = 24 * 3600 * 1000;
+
+/** Backs up through the share sheet, to somewhere off the phone. */
+async function backUp(services, withMedia = true) {
+  await shareBackup(services, { withMedia });
+  const file = join(tempFolder(), 'backup.zip');
+  copyFileSync(services.sharing.shared.at(-1).path, file);
+  return pathToFileURL(file).href;
+}
+
+const everything = async (services) => ({
+  ...(await libraryState(services)),
+  preferences: services.preferences.store.getState(),
+  today: await currentReflection(services),
+  streak: await streakOn(services.library.db, (await currentReflection(services)).date),
+});
+
+test('back up, delete all and restore gives equal rows, file hashes, streak and plan day', async () => {
+  const words = fc.string({ unit: 'grapheme', maxLength: 12 });
+  const note = fc.record({
+    words,
+    sound: fc.uint8Array({ maxLength: 3000, size: 'max' }),
+    pinned: fc.boolean(),
+    speaker: fc.option(words),
+  });
+  const daysAgo = fc.uniqueArray(fc.nat(6));
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(note, { maxLength: 4 }),
+      fc.record({ words, daysAgo }),
+      fc.nat(900),
+      async (notes, marks, age) => {
+        const services = await launchServices();
+        services.clock.advance(age * DAY_MS);
+        await services.preferences.change({ theme: 'dark', translation: 'KJV' });
+        const folderIds = [
+          await addMarksAndDays(services, marks),
+          await addFolder(services.library.db, 'Évening'),
+          null,
+        ];
+        for (const [index, fields] of notes.entries())
+          await addFullNote(services, { ...fields, folderId: folderIds[index % 3] });
+        const backup = await backUp(services);
+        const before = await everything(services);
+
+        await deleteEverything(services);
+        expect((await allRows(services)).notes).toEqual([]);
+        await restoreBackup(services, backup);
+
+        expect(await everything(services)).toEqual(before);
+      },
+    ),
+    { seed: 8, numRuns: 15 },
+  );
+});
+
+test('each note is also there as Markdown, and no sign-in is', async () => {
+  const services = await launchServices();
+  await services.storage.setItem('firebase:authUser', 'secret-token');
+  await addFullNote(services, { words: 'Grace/Truth: ../part 1' });
+  await addFullNote(services, { words: 'Grace/Truth: ../part 1' });
+  const backup = await backUp(services);
+
+  await readZip(
+    services.files,
+    backup,
+    async () => {},
+    async (entries) => {
+      const pages = [...entries.keys()].filter((name) => name.endsWith('.md'));
+      expect(pages).toEqual([1, 2].map((n) => `Notes/2027-01-10 (${n}) Grace Truth part 1.md`));
+      expect(await entries.get(pages[0]).text()).toContain('For God so loved the world');
+    },
+  );
+  expect(readFileSync(new URL(backup)).includes('secret-token')).toBe(false);
+});
+
+test('without media, notes come back with no audio, photo or waiting job, and a full backup then adds the files', async () => {
+  const services = await launchServices();
+  await addFullNote(services, { status: 'processing' });
+  const newPhone = await testContext();
+
+  await restoreBackup(newPhone, await backUp(services, false));
+  expect(await libraryState(newPhone)).toMatchObject({
+    rows: { notes: [{ status: 'ready', audioUri: null, userText: 'Grace upon grace' }], attachments: [] },
+  });
+
+  await restoreBackup(newPhone, await backUp(services));
+  expect((await libraryState(newPhone)).files).toEqual((await libraryState(services)).files);
+});
+
+test('with too little room, no backup is begun or counted', async () => {
+  const services = await launchServices();
+  await addFullNote(services);
+  services.files.freeBytes = async () => 1000;
+
+  await expect(backUp(services)).rejects.toThrow(/needs about .* or leave out audio and photos/);
+  expect(services.preferences.store.getState().lastBackupAt).toBeNull();
+});
+
+test('deleting all local data leaves no row, word, file, preference or reminder', async () => {
+  const services = await launchServices();
+  await addFullNote(services, {
+    words: 'melchizedek',
+    folderId: await addMarksAndDays(services, { words: 'melchizedek' }),
+  });
+  await indexStaleNotes(services.library);
+  for (const path of ['cache/picked.jpg', 'Audio/take.aac', 'media/photo/stray.jpg', 'tmp/shared.md']) {
+    await withWriter(services.files, path, (writer) => writer.write(Buffer.from('melchizedek')));
+  }
+  services.notifier.allowed = true;
+  await services.preferences.change({ theme: 'dark', reminderTime: { hour: 7, minute: 0 } });
+  await services.storage.setItem('firebase:authUser', 'token');
+
+  await deleteEverything(services);
+
+  expect(Object.values(await allRows(services)).flat()).toEqual([]);
+  const left = filesUnder(services.root);
+  expect(left.filter((path) => !path.startsWith('library.db'))).toEqual([]);
+  expect(left.filter((path) => readFileSync(join(services.root, path)).includes('chizedek'))).toEqual([]);
+  expect([...services.storage.items.keys()]).toEqual(['sundayleaf.preferences']);
+  expect(services.preferences.store.getState()).toMatchObject({ theme: 'system', reminderTime: null });
+  expect(services.notifier.scheduleDaily).toHaveBeenCalled();
+  expect(services.notifier.scheduled).toBeNull();
+});
+
+test('removing audio frees its space and keeps the note, unless it is being processed', async () => {
+  const context = await testContext();
+  const done = await addFullNote(context, { sound: 'x'.repeat(500) });
+  const busy = await addFullNote(context, { sound: 'x'.repeat(900), status: 'queued' });
+  expect((await measureStorage(context)).audio.map(({ bytes }) => bytes)).toEqual([900, 500]);
+
+  await removeAudio(context, done.id);
+  await expect(removeAudio(context, busy.id)).rejects.toThrow('being processed');
+
+  expect(await context.media.exists(done.audioUri)).toBe(false);
+  expect((await measureStorage(context)).audio).toMatchObject([{ id: busy.id }]);
+  expect((await allRows(context)).notes).toContainEqual({ ...done, audioUri: null });
+});
