@@ -4,13 +4,14 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, RADIUS, SPACE, TARGET } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
 import { IconButton } from './button';
 import { Text } from './text';
+import { useAndroidBack } from './useAndroidBack';
 
 export interface SheetProps {
   visible: boolean;
@@ -30,14 +31,7 @@ function OpenSheet({ title, onDismiss, withoutScrim, children }: SheetProps): Re
   const insets = useSafeAreaInsets();
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useAndroidBack(onDismiss);
 
   // The library's own container, handle and background each pose as a slider, hiding the rows from a screen reader.
   return (

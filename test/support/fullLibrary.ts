@@ -77,16 +77,14 @@ export async function addMarksAndDays({ library, clock }, { words = 'So loved', 
   await insertCard(db, { verseRef: john(16), front: 'John 3:16', back: words }, now);
   for (const ago of daysAgo) {
     const day = subDays(now, ago);
-    await db
-      .insert(reflectionDays)
-      .values({
-        date: localDateOf(day),
-        dayIndex: 30 - ago,
-        step: 'prayer',
-        journal: words,
-        completedAt: +day,
-        updatedAt: +day,
-      });
+    await db.insert(reflectionDays).values({
+      date: localDateOf(day),
+      dayIndex: 30 - ago,
+      step: 'prayer',
+      journal: words,
+      completedAt: +day,
+      updatedAt: +day,
+    });
   }
   return addFolder(db, 'Sundays');
 }
