@@ -1,0 +1,74 @@
+import { mkdirSync, readFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
+import { attempt, once } from 'es-toolkit';
+import { execa } from 'execa';
+import { PROJECT_ID } from '../addresses';
+import { FUNCTIONS_URL, HUB_URL, NO_METADATA_SERVER } from '../emulatorAdmin';
+
+export const EMULATOR_LOG = '.cache/emulators.log';
+
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+
+/** The CLI waits for running functions before it stops, and a transcription can take minutes. */
+const PATIENCE_MS = 10_000;
+
+export interface Emulators {
+  /** Resolves once nothing of theirs is running. */
+  stop(): Promise<void>;
+}
+
+/** Each call refuses a stranger once its code has loaded, which also leaves it warm. */
+async function expectAnswer(call: string): Promise<void> {
+  const { status } = await fetch(`${FUNCTIONS_URL}/${call}`, { method: 'POST' });
+  if (status !== 401) throw new Error(`${call} answered ${status}`);
+}
+
+/**
+ * Builds the dev functions and starts the Auth, Firestore and Functions emulators, with `settings` added to the
+ * functions' environment. Ctrl-C stops them, and this process then ends when it has nothing else to do.
+ */
+export async function startEmulators(settings: Record<string, string> = {}): Promise<Emulators> {
+  await execa`npm run build -w dev/functions`;
+  mkdirSync('.cache', { recursive: true });
+
+  // In a process group of its own, the CLI gets one signal. A second would make it leave Java running.
+  const cli = execa({
+    env: { ...settings, ...NO_METADATA_SERVER, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
+    detached: true,
+    reject: false,
+    buffer: false,
+    stdin: 'ignore',
+    stdout: { file: EMULATOR_LOG },
+    stderr: { file: EMULATOR_LOG },
+  })`firebase emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`;
+
+  let hasExited = false;
+  const exit = cli.then(() => (hasExited = true));
+  const processes = cli.pid ? [-cli.pid] : [];
+  const killAll = (): void => processes.forEach((pid) => attempt(() => process.kill(pid, 'SIGKILL')));
+
+  const stop = once(async (): Promise<void> => {
+    cli.kill('SIGINT');
+    await Promise.race([exit, setTimeout(PATIENCE_MS, null, { ref: false })]);
+    killAll();
+    await exit;
+    process.off('exit', killAll);
+    for (const signal of SIGNALS) process.off(signal, stop);
+  });
+  process.on('exit', killAll);
+  for (const signal of SIGNALS) process.on(signal, stop);
+
+  const log = (): string => readFileSync(EMULATOR_LOG, 'utf8');
+  try {
+    do await setTimeout(200);
+    while (!hasExited && !log().includes('All emulators ready'));
+    if (hasExited) throw await cli;
+    const running = await (await fetch(`${HUB_URL}/emulators`)).json();
+    processes.push(running.firestore.pid);
+    await Promise.all(['uploadAudio', 'startJob', 'getJob'].map(expectAnswer));
+    return { stop };
+  } catch (cause) {
+    await stop();
+    throw new Error(`The Firebase emulators did not start.\n${log()}`, { cause });
+  }
+}
