@@ -1,12 +1,16 @@
-import { mkdirSync, readFileSync } from 'node:fs';
+import { execFileSync, spawn } from 'node:child_process';
+import { mkdirSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { attempt, once } from 'es-toolkit';
-import { execa } from 'execa';
 import { PROJECT_ID } from '../addresses';
 import { FUNCTIONS_URL, HUB_URL, NO_METADATA_SERVER } from '../emulatorAdmin';
 
 export const EMULATOR_LOG = '.cache/emulators.log';
 
+const START =
+  `emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`.split(
+    ' ',
+  );
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 /** The CLI waits for running functions before it stops, and a transcription can take minutes. */
@@ -28,22 +32,27 @@ async function expectAnswer(call: string): Promise<void> {
  * functions' environment. Ctrl-C stops them, and this process then ends when it has nothing else to do.
  */
 export async function startEmulators(settings: Record<string, string> = {}): Promise<Emulators> {
-  await execa`npm run build -w dev/functions`;
+  execFileSync('npm', ['run', 'build', '-w', 'dev/functions']);
   mkdirSync('.cache', { recursive: true });
 
-  // In a process group of its own, the CLI gets one signal. A second would make it leave Java running.
-  const cli = execa({
-    env: { ...settings, ...NO_METADATA_SERVER, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
+  const output = openSync(EMULATOR_LOG, 'w');
+  const cli = spawn('firebase', START, {
+    env: {
+      ...process.env,
+      ...settings,
+      ...NO_METADATA_SERVER,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      NO_UPDATE_NOTIFIER: '1',
+    },
+    // In a process group of its own, the CLI gets one signal. A second would make it leave Java running.
     detached: true,
-    reject: false,
-    buffer: false,
-    stdin: 'ignore',
-    stdout: { file: EMULATOR_LOG },
-    stderr: { file: EMULATOR_LOG },
-  })`firebase emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`;
+    stdio: ['ignore', output, output],
+  });
 
   let hasExited = false;
-  const exit = cli.then(() => (hasExited = true));
+  const exit = new Promise((resolve) => cli.once('exit', resolve).once('error', resolve)).finally(
+    () => (hasExited = true),
+  );
   const processes = cli.pid ? [-cli.pid] : [];
   const killAll = (): void => processes.forEach((pid) => attempt(() => process.kill(pid, 'SIGKILL')));
 
@@ -62,7 +71,7 @@ export async function startEmulators(settings: Record<string, string> = {}): Pro
   try {
     do await setTimeout(200);
     while (!hasExited && !log().includes('All emulators ready'));
-    if (hasExited) throw await cli;
+    if (hasExited) throw await exit;
     const running = await (await fetch(`${HUB_URL}/emulators`)).json();
     processes.push(running.firestore.pid);
     await Promise.all(['uploadAudio', 'startJob', 'getJob'].map(expectAnswer));

@@ -3,12 +3,13 @@ import { createFunctions } from '../../../functions/src/server';
 import { readSettings } from '../../../functions/src/settings';
 import { localTranscriber, localWriter } from './localModels';
 
-const { TRANSCRIBER_URL, WRITER_URL } = process.env;
+const hearsLocally = !process.env.TRANSCRIBER_URL;
+const writesLocally = !process.env.WRITER_URL;
 
 const settings = readSettings({
   // Each run of the local speech model takes a processor core and about 450 MB.
-  ...(!TRANSCRIBER_URL && { PARALLEL_PARTS: '2' }),
-  ...(!TRANSCRIBER_URL && !WRITER_URL && { PROCESSOR_NAME: 'the development server on this computer' }),
+  ...(hearsLocally && { PARALLEL_PARTS: '2' }),
+  ...(hearsLocally && writesLocally && { PROCESSOR_NAME: 'the development server on this computer' }),
   ...process.env,
 });
 

@@ -1,5 +1,6 @@
 import {
   type CollectionReference,
+  type DocumentData,
   type DocumentReference,
   getFirestore,
   Timestamp,
@@ -61,7 +62,7 @@ export const daysFromNow = (days: number): Timestamp => Timestamp.fromMillis(Dat
 
 export const hasPassed = (moment: Timestamp): boolean => moment.toMillis() <= Date.now();
 
-export const documentAt = <Data>(path: string): DocumentReference<Data> =>
+export const documentAt = <Data = DocumentData>(path: string): DocumentReference<Data> =>
   getFirestore().doc(path) as DocumentReference<Data>;
 
 export const jobDocument = (uid: string, jobId: string): DocumentReference<Job> =>

@@ -3,7 +3,13 @@
  * anything back. `users/{uid}` holds a copy for the app to show.
  */
 import { createHash } from 'node:crypto';
-import { type DocumentReference, FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  getFirestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { allowanceOf, type Amount, type Usage, userPath, userSchema } from '../../../core/jobs/account';
 import { JobFailure } from '../failure';
 import type { Settings } from '../settings';
@@ -39,15 +45,11 @@ export async function requireAllowance(
   settings: Settings,
   payer: Payer,
   amount: Amount,
-  reader: Pick<Transaction, 'getAll'> = getFirestore(),
+  reader: Pick<Firestore, 'getAll'> = getFirestore(),
 ): Promise<{ used: Usage; pool: string }> {
   const now = new Date();
   const pool = `pools/${now.toISOString().slice(0, 10)}-${poolOf(payer)}`;
-  const documents: DocumentReference[] = [
-    documentAt(userPath(payer.uid)),
-    ledgerDocument(payer.ledgerId),
-    documentAt(pool),
-  ];
+  const documents = [documentAt(userPath(payer.uid)), ledgerDocument(payer.ledgerId), documentAt(pool)];
   const [user, entry, today] = (await reader.getAll(...documents)).map((snapshot) => snapshot.data() ?? {});
 
   const account = { plan: userSchema.shape.plan.parse(user?.plan), usage: entry?.usage };

@@ -110,13 +110,11 @@ function answerTo(question: string): Draft {
       .slice(0, 3)
       .map(({ ref, text }) => ({ quote: '', text: `${text} (${formatRef(ref)}, WEB)` })),
     references: verses.map(({ ref }) => ref),
-    flashcards: verses
-      .slice(0, 3)
-      .map(({ ref, text }) => ({
-        quote: '',
-        front: `Where is this written? ${quoted(text)}`,
-        back: formatRef(ref),
-      })),
+    flashcards: verses.slice(0, 3).map(({ ref, text }) => ({
+      quote: '',
+      front: `Where is this written? ${quoted(text)}`,
+      back: formatRef(ref),
+    })),
   };
 }
 
