@@ -67,10 +67,10 @@ export function retimeParagraphs(
 ): TimedText & { cut: Paragraph[] } {
   const old = paragraphsOf(before);
   const lines = userText.split('\n');
-  const { head, tail } = sharedEnds(
-    old.map(({ text }) => text),
-    lines,
-  );
+  // Typing on at the end moves nothing, however like the old last line the new one is.
+  const typedOn = userText.startsWith(before.userText);
+  const { head, ...shared } = sharedEnds(before.userText.split('\n'), lines);
+  const tail = typedOn ? 0 : shared.tail;
   const edited = lines.slice(head, lines.length - tail).map(squeeze);
   const touched = old
     .slice(head, old.length - tail)
@@ -79,7 +79,7 @@ export function retimeParagraphs(
 
   const byText = new Map<string, Paragraph[]>(touched.map(({ text }) => [text, []]));
   for (const paragraph of touched) byText.get(paragraph.text)!.push(paragraph);
-  const origins = edited.map((text) => byText.get(text)?.shift());
+  const origins = edited.map((text, line) => (typedOn ? touched[line] : byText.get(text)?.shift()));
   const unclaimed = (): Paragraph[] => difference(touched, compact(origins));
 
   const changed = edited.flatMap((text, line) => (text && !origins[line] ? [{ text, line }] : []));

@@ -1,10 +1,13 @@
-import { memo, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
 import { ChipTabs } from '../../components/chips';
 import { SPACE } from '../../constants/layout';
+import { useJobOfNote } from '../../store/ai';
 import { useServices } from '../../store/services';
 import { themedSheet } from '../../styles';
 import { JobPanel } from '../ai/jobPanel';
+import { RecordingRemarks } from '../record/recordingRemarks';
 import { TabContent } from './organized/tabContent';
 import { type NoteTab, tabsOf } from './organized/tabs';
 import { NoteHead } from './noteHead';
@@ -17,6 +20,7 @@ import { useTabScroll } from './useTabScroll';
 interface Props extends NoteDetail {
   openedAtSec?: number;
   correcting: boolean;
+  onCorrect: (correcting: boolean) => void;
   onOpenMenu: (startAt: 'folder' | 'details') => void;
   onTitleHidden: (hidden: boolean) => void;
 }
@@ -24,7 +28,7 @@ interface Props extends NoteDetail {
 const STICKY_TABS = [1];
 
 export const NoteBody = memo(function NoteBody(props: Props) {
-  const { note, result, hasCards, openedAtSec, correcting, onOpenMenu, onTitleHidden } = props;
+  const { note, result, hasCards, openedAtSec, correcting, onCorrect, onOpenMenu, onTitleHidden } = props;
   const styles = useSheet();
   const { playback } = useServices();
   const tabs = tabsOf(result, hasCards);
@@ -43,6 +47,15 @@ export const NoteBody = memo(function NoteBody(props: Props) {
     [playback, id, audioUri],
   );
 
+  // Once there is nothing to wait for or decide, the job's controls give way to what it made.
+  const job = useJobOfNote(id).data;
+  const jobIsOver = note.status === 'ready' && !job?.heldResult && result !== null && tab !== undefined;
+  const jobWasOver = useRef(jobIsOver);
+  useEffect(() => {
+    if (jobWasOver.current && !jobIsOver) scroller.current?.scrollTo({ y: 0, animated: false });
+    jobWasOver.current = jobIsOver;
+  }, [jobIsOver]);
+
   return (
     <>
       <ScrollView
@@ -56,7 +69,8 @@ export const NoteBody = memo(function NoteBody(props: Props) {
         <View onLayout={onHeadLayout} style={styles.head}>
           <NoteHead note={note} onOpenMenu={onOpenMenu} />
           <SourceCard note={note} />
-          {!(note.status === 'ready' && result && tab) && <JobPanel note={note} />}
+          <RecordingRemarks noteId={id} />
+          {!jobIsOver && <JobPanel note={note} />}
           <OwnNotes note={note} foldable={result !== null} playFrom={playFrom} />
         </View>
         <View>
@@ -80,7 +94,12 @@ export const NoteBody = memo(function NoteBody(props: Props) {
             aria-label={tab}
             style={{ [tab === 'Transcript' ? 'height' : 'minHeight']: roomUnderTabs }}
           >
-            <TabContent {...{ tab, note, result, correcting, playFrom, openedAtSec }} onReadOn={raiseTabs} />
+            <TabContent {...{ tab, note, result, correcting, playFrom, openedAtSec }} onReadOn={raiseTabs}>
+              {!correcting && tab !== 'Flashcards' && (
+                <Button kind="text" icon="pencil-outline" label="Correct" onPress={() => onCorrect(true)} />
+              )}
+              {jobIsOver && <JobPanel note={note} />}
+            </TabContent>
           </View>
         )}
       </ScrollView>

@@ -24,6 +24,7 @@ function Editor({ note, audioSec, fill, minHeight = 120, autoFocus, onFocus }: P
   const { drafts } = useServices();
   const { start, settled, type } = useNoteText(note);
   const [textHeight, setTextHeight] = useState(0);
+  const [caret, setCaret] = useState(autoFocus ? { start: start.text.length } : undefined);
 
   return (
     <View style={fill && layout.fill}>
@@ -36,7 +37,11 @@ function Editor({ note, audioSec, fill, minHeight = 120, autoFocus, onFocus }: P
           cursorColor={palette.accent}
           multiline
           autoFocus={autoFocus && start.revision === 0}
-          onFocus={onFocus}
+          selection={caret}
+          onFocus={(event) => {
+            setCaret(undefined);
+            onFocus?.(event);
+          }}
           scrollEnabled={Boolean(fill)}
           defaultValue={start.text}
           onChangeText={(text) => type(text, audioSec?.() ?? null)}

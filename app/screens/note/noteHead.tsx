@@ -9,12 +9,12 @@ import { PromptDialog } from '../../components/promptDialog';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
-import { listFolders } from '../../db/folders';
 import { changeNote } from '../../db/notes';
 import type { Note } from '../../db/schema';
-import { useLibraryQuery } from '../../store/queries';
+import { useFolderName } from '../../store/noteParts';
 import { useServices } from '../../store/services';
 import { layout } from '../../styles';
+import { NoteTags } from '../library/noteTags';
 
 const MAX_TITLE_LENGTH = 200;
 
@@ -91,18 +91,19 @@ interface Props {
 }
 
 export function NoteHead({ note, onOpenMenu }: Props): ReactElement {
-  const folders = useLibraryQuery(['folders'], listFolders, { enabled: note.folderId !== null }).data;
+  const folder = useFolderName(note.folderId);
   const preacher = compact([note.speaker, note.series]).join(' · ');
   const isSermon = note.source !== 'question' && note.source !== 'scan';
   return (
     <View style={styles.head}>
       <Title note={note} />
-      <View style={[styles.line, styles.facts]}>
+      <View style={styles.facts}>
         <Text variant="meta" tone="hint">
           {formatNoteDate(sermonDate(note))}
         </Text>
+        <NoteTags note={note} />
       </View>
-      <View style={styles.line}>
+      <View style={styles.details}>
         {(isSermon || preacher !== '') && (
           <Detail
             icon="person-outline"
@@ -115,7 +116,7 @@ export function NoteHead({ note, onOpenMenu }: Props): ReactElement {
         <Detail
           icon="folder-outline"
           name="Folder"
-          value={folders?.find(({ id }) => id === note.folderId)?.name}
+          value={folder}
           invitation="Add to folder"
           onPress={() => onOpenMenu('folder')}
         />
@@ -128,7 +129,7 @@ const styles = StyleSheet.create({
   head: { paddingTop: SPACE.xs, marginBottom: -SPACE.sm },
   title: { flexDirection: 'row', alignItems: 'flex-start' },
   pencil: { marginVertical: -SPACE.xs, marginRight: -SPACE.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
-  facts: { columnGap: SPACE.md, marginTop: SPACE.xs },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  details: { flexDirection: 'row', columnGap: SPACE.lg },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, marginTop: SPACE.xs },
+  detail: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.sm },
 });

@@ -45,7 +45,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
   const { noteId, atSec } = screen.route.params;
   const query = useNoteDetail(noteId);
   const inFront = useIsFocused();
-  const [menu, setMenu] = useState<'all' | 'folder' | 'details' | null>(null);
+  const [menu, setMenu] = useState<'menu' | 'folder' | 'details' | null>(null);
   const [correcting, setCorrecting] = useState(false);
   const [titleHidden, setTitleHidden] = useState(false);
   useNoteVisit(screen);
@@ -68,7 +68,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
     note && (
       <>
         <PinButton note={note} />
-        <IconButton label="Note options" icon="ellipsis-vertical" onPress={() => setMenu('all')} />
+        <IconButton label="Note options" icon="ellipsis-vertical" onPress={() => setMenu('menu')} />
       </>
     )
   );
@@ -93,6 +93,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
               {...detail}
               openedAtSec={atSec}
               correcting={correcting}
+              onCorrect={setCorrecting}
               onOpenMenu={setMenu}
               onTitleHidden={setTitleHidden}
             />
@@ -104,7 +105,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
       <NoteMenu
         noteId={noteId}
         visible={menu !== null}
-        {...{ startAt: menu === 'folder' || menu === 'details' ? menu : undefined }}
+        startAt={menu ?? undefined}
         extraItems={extraItems}
         onDismiss={() => setMenu(null)}
         onDeleted={() => navigation.goBack()}

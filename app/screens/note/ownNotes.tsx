@@ -4,7 +4,9 @@ import { type Paragraph, paragraphsOf } from '../../../core/notes/paragraphTimes
 import { leadInTo } from '../../../core/notes/timeline';
 import { Button, IconButton } from '../../components/button';
 import { Card } from '../../components/card';
+import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import type { Note } from '../../db/schema';
 import { useAudioMarks, usePhotos } from '../../store/noteParts';
@@ -33,7 +35,7 @@ function Paragraphs({ paragraphs, folded, playFrom }: ParagraphsProps): ReactEle
       {paragraphs.slice(0, folded ? FOLDED_PARAGRAPHS : undefined).map(({ text, atSec }, index) => {
         const play = playFrom && atSec !== null ? () => playFrom(leadInTo(atSec)) : undefined;
         return (
-          <TimedRow key={index} atSec={play ? atSec : null} action="Play note at" onPress={play}>
+          <TimedRow key={index} atSec={play ? atSec : null} onPress={play}>
             <Text numberOfLines={folded ? 1 : undefined}>{text}</Text>
           </TimedRow>
         );
@@ -58,7 +60,8 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
     note.source === 'written' && note.updatedAt === note.createdAt && !note.userText,
   );
   const photos = usePhotos(note.id).data ?? [];
-  const marks = useAudioMarks(note.id).data ?? [];
+  const storedMarks = useAudioMarks(note.id).data;
+  const marks = (playFrom && storedMarks) ?? [];
 
   const paragraphs = paragraphsOf(note).filter(({ text }) => text.trim());
   // With nothing to fold or to play, the field itself is the best way to read them.
@@ -72,13 +75,29 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
     return noteId === note.id && playing ? positionSec : null;
   }
 
+  if (foldable && isEmpty && !editing) {
+    return (
+      <View style={styles.heading}>
+        <Touchable label="Add your own notes" onPress={() => setEditing(true)} style={layout.fill}>
+          <Card style={[layout.row, styles.invitation]}>
+            <Icon name="create-outline" tone="hint" />
+            <Text tone="hint" style={layout.shrink}>
+              Add your own notes
+            </Text>
+          </Card>
+        </Touchable>
+        <AddPhotoButton noteId={note.id} audioSec={audioSec} compact />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.section}>
       <View style={styles.heading}>
         <Text variant="subtitle" role="heading" style={layout.fill}>
           Your notes
         </Text>
-        {foldable && !editing && !isEmpty && (
+        {foldable && !editing && (
           <Button kind="text" label={folded ? 'Show all' : 'Show less'} onPress={() => setUnfolded(folded)} />
         )}
         <AddPhotoButton noteId={note.id} audioSec={audioSec} compact />
@@ -98,12 +117,10 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
           onFocus={() => setEditing(true)}
         />
       ) : (
-        !isEmpty && (
-          <View>
-            <Paragraphs paragraphs={paragraphs} folded={folded} playFrom={playFrom} />
-            {!folded && <ReferenceChips noteId={note.id} text={note.userText} />}
-          </View>
-        )
+        <View>
+          <Paragraphs paragraphs={paragraphs} folded={folded} playFrom={playFrom} />
+          {!folded && <ReferenceChips noteId={note.id} text={note.userText} />}
+        </View>
       )}
       {playFrom && !folded && <MarkChips noteId={note.id} playFrom={playFrom} editing={editing} />}
       <PhotoStrip noteId={note.id} large={!folded} playFrom={folded ? undefined : playFrom} />
@@ -114,5 +131,6 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md, marginBottom: -SPACE.xs },
+  invitation: { marginRight: SPACE.xs, paddingVertical: SPACE.md },
   paragraphs: { gap: 0, paddingVertical: 0 },
 });

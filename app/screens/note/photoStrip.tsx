@@ -29,7 +29,9 @@ export const PhotoStrip = memo(function PhotoStrip({ noteId, large, playFrom }: 
         <View>
           <PhotoThumbnail photo={photo} label={`Photo ${index + 1} of ${photos.length}`} large={large} />
           {playFrom && atSec !== null && (
-            <Timestamp action="Play photo at" atSec={atSec} onPress={() => playFrom(leadInTo(atSec))} />
+            <View style={styles.time}>
+              <Timestamp action="Play photo at" atSec={atSec} onPress={() => playFrom(leadInTo(atSec))} />
+            </View>
           )}
         </View>
       )}
@@ -40,6 +42,7 @@ export const PhotoStrip = memo(function PhotoStrip({ noteId, large, playFrom }: 
 });
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  photos: { gap: SPACE.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.gutter },
+  photos: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
+  time: { marginVertical: -SPACE.sm },
 });

@@ -70,7 +70,7 @@ export const ReferenceChips = memo(function ReferenceChips({
         keyExtractor={formatRef}
         renderItem={({ item }) => <ReferenceChip passage={item} onPress={() => setOpened(item)} />}
         style={styles.line}
-        contentContainerStyle={layout.row}
+        contentContainerStyle={[layout.row, layout.gutter]}
       />
       {opened && (
         <Sheet visible={inFront} title="In your notes" onDismiss={() => setOpened(null)}>
@@ -82,7 +82,7 @@ export const ReferenceChips = memo(function ReferenceChips({
 });
 
 const useSheet = themedSheet((palette) => ({
-  line: { flexGrow: 0, flexShrink: 0, marginTop: SPACE.xs },
+  line: { flexGrow: 0, flexShrink: 0, marginTop: SPACE.xs, marginHorizontal: -SPACE.gutter },
   target: { justifyContent: 'center' },
   chip: {
     paddingHorizontal: SPACE.md,

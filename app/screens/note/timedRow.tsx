@@ -35,7 +35,6 @@ export function Timestamp({ atSec, onPress, action = 'Play from' }: TimestampPro
 
 interface Props extends Omit<TimestampProps, 'atSec'> {
   atSec: number | null;
-  onLongPress?: () => void;
   /** A control at the row's end. */
   accessory?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -43,20 +42,12 @@ interface Props extends Omit<TimestampProps, 'atSec'> {
 }
 
 /** Content with its time in the margin. A thumb may land anywhere on it; a screen reader gets the time as the button. */
-export function TimedRow({
-  atSec,
-  onLongPress,
-  accessory,
-  style,
-  children,
-  ...timestamp
-}: Props): ReactElement {
+export function TimedRow({ atSec, accessory, style, children, ...timestamp }: Props): ReactElement {
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={timestamp.onPress}
-      onLongPress={onLongPress}
       style={({ pressed }) => [styles.row, style, pressed && timestamp.onPress && styles.pressed]}
     >
       {atSec !== null && <Timestamp atSec={atSec} {...timestamp} />}

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { findAiResult } from '../../db/aiResults';
 import { listCards } from '../../db/cards';
-import { findNote } from '../../db/notes';
 import type { AiResult, Note } from '../../db/schema';
+import { useNote } from '../../store/library';
 import { useAudioMarks, usePhotos } from '../../store/noteParts';
 import { useLibraryQuery } from '../../store/queries';
 
@@ -16,7 +16,7 @@ type DetailQuery = Pick<UseQueryResult<NoteDetail | null>, 'data' | 'error'> & {
 
 /** Read apart, so that saving a keystroke does not read the transcript again; shown together, so that nothing jumps. */
 export function useNoteDetail(noteId: string): DetailQuery {
-  const note = useLibraryQuery(['note', noteId], (db) => findNote(db, noteId));
+  const note = useNote(noteId);
   const result = useLibraryQuery(['aiResult', noteId], (db) => findAiResult(db, noteId));
   const cards = useLibraryQuery(['hasCards', noteId], async (db) => (await listCards(db, noteId)).length > 0);
   const all = [note, result, cards, usePhotos(noteId), useAudioMarks(noteId)];

@@ -1,11 +1,12 @@
 import { isEqual } from 'es-toolkit/predicate';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatAudioTime } from '../../../../core/audioTime';
 import type { ResultRef } from '../../../../core/jobs/result';
 import type { NoteSource } from '../../../../core/notes/note';
 import { formatRef } from '../../../../core/scripture/passageRef';
 import { Button } from '../../../components/button';
+import { SPACE } from '../../../constants/layout';
 import type { AiResult, Note } from '../../../db/schema';
 import { useServices } from '../../../store/services';
 import { useAction } from '../../../store/useAction';
@@ -46,7 +47,9 @@ export function ScriptureTab({ note, result }: { note: Note; result: AiResult })
       {result.references.map((ref, index) => {
         const { origin, atSec, ...passage } = ref;
         const hearIt = note.audioUri && origin === 'source' && atSec !== undefined && (
-          <HearIt noteId={note.id} citation={{ quote: '', atSec }} besidePlayer />
+          <View style={styles.hearIt}>
+            <HearIt noteId={note.id} citation={{ quote: '', atSec }} besidePlayer />
+          </View>
         );
         return (
           <PassageCard key={index} passage={passage} caption={captionOf(ref, note.source)}>
@@ -67,3 +70,5 @@ export function ScriptureTab({ note, result }: { note: Note; result: AiResult })
     </View>
   );
 }
+
+const styles = StyleSheet.create({ hearIt: { marginVertical: -SPACE.sm } });

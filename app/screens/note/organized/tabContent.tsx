@@ -1,14 +1,13 @@
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AI_DISCLAIMER } from '../../../../core/jobs/result';
 import type { NoteSource } from '../../../../core/notes/note';
 import { Banner } from '../../../components/banner';
 import { Text } from '../../../components/text';
 import { SPACE } from '../../../constants/layout';
-import type { AiResult, Note } from '../../../db/schema';
+import type { AiResult } from '../../../db/schema';
 import { themedSheet } from '../../../styles';
-import { JobPanel } from '../../ai/jobPanel';
 import { NoteCards } from '../../review/noteCards';
 import { Corrections } from './corrections';
 import { Points, ReflectTab, SummaryTab } from './proseTabs';
@@ -21,15 +20,16 @@ const SUMMARY_HEADINGS: Partial<Record<NoteSource, string>> = {
   scan: 'About this passage',
 };
 
-function Provenance({ note, result }: { note: Note; result: AiResult }): ReactElement {
+function Provenance({ result, children }: { result: AiResult; children: ReactNode }): ReactElement {
+  const styles = useSheet();
   const { engine, generatedAt, editedAt } = result;
   return (
-    <View style={useSheet().provenance}>
+    <View style={styles.provenance}>
       <Text variant="meta" tone="hint" centered>
         Made by {engine ?? 'AI'} on {format(generatedAt, 'MMMM d, yyyy')}.
         {editedAt ? ' Corrected by you.' : ''}
       </Text>
-      {note.status === 'ready' && <JobPanel note={note} />}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -38,9 +38,11 @@ interface Props extends Omit<TranscriptProps, 'result'> {
   tab: NoteTab;
   result: AiResult | null;
   correcting: boolean;
+  /** What can be done with the result, offered at the foot. */
+  children: ReactNode;
 }
 
-export function TabContent({ tab, note, result, correcting, ...transcript }: Props): ReactElement {
+export function TabContent({ tab, note, result, correcting, children, ...transcript }: Props): ReactElement {
   const styles = useSheet();
   // With no result, the only tab is of cards that the user wrote.
   if (!result) {
@@ -52,7 +54,7 @@ export function TabContent({ tab, note, result, correcting, ...transcript }: Pro
   }
 
   const disclaimer = <Banner icon="sparkles-outline" message={AI_DISCLAIMER} />;
-  const provenance = <Provenance note={note} result={result} />;
+  const provenance = <Provenance result={result}>{children}</Provenance>;
   return (
     <Corrections result={result} correcting={correcting}>
       {tab === 'Transcript' ? (
@@ -81,6 +83,7 @@ const useSheet = themedSheet((palette) => ({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.section,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   provenance: {
     gap: SPACE.sm,
     paddingTop: SPACE.lg,

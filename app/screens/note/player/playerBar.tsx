@@ -1,5 +1,5 @@
-import { memo, type ReactElement, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { formatAudioTime } from '../../../../core/audioTime';
 import { IconButton } from '../../../components/button';
 import { Icon } from '../../../components/icon';
@@ -18,6 +18,18 @@ import { SeekBar } from './seekBar';
 const SKIP_SEC = 15;
 const SAME_MOMENT_SEC = 2;
 const SPEEDS = [0.75, 1, 1.25, 1.5, 1.75, 2];
+
+function useKeyboardIsOpen(): boolean {
+  const [open, setOpen] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
+      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return open;
+}
 
 function SpeedButton(): ReactElement {
   const styles = useSheet();
@@ -94,9 +106,10 @@ export const PlayerBar = memo(function PlayerBar({
   const styles = useSheet();
   const { playback } = useServices();
   const playing = useIsPlaying(noteId);
+  const typing = useKeyboardIsOpen();
   return (
-    <View style={styles.bar}>
-      <SeekBar noteId={noteId} durationSec={durationSec} />
+    <View style={[styles.bar, typing && styles.slim]}>
+      {!typing && <SeekBar noteId={noteId} durationSec={durationSec} />}
       <View style={styles.controls}>
         <SpeedButton />
         <SkipButton noteId={noteId} back />
@@ -121,6 +134,7 @@ const useSheet = themedSheet((palette) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: palette.line,
   },
+  slim: { paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   play: { width: 80, backgroundColor: palette.accent },
