@@ -1,0 +1,74 @@
+import { uniqWith } from 'es-toolkit/array';
+import { isWholeChapter, MAX_ENTERED_VERSES, type PassageRef, refsOverlap } from '../passageRef';
+import type { Candidate } from './candidate';
+
+export interface PageMatch {
+  /** Up to three passages, best first. None when the page looks like no Scripture. */
+  refs: PassageRef[];
+  unsure: boolean;
+}
+
+const MOST_OFFERED = 3;
+const SURE_OVERLAP = 0.6;
+/** Scores are log-odds. Everyday prose reaches the first of these somewhere in the Bible, and a hymn the second. */
+const LEAST_SCORE = 12;
+const SURE_SCORE = 35;
+/** A page this short is a reference and perhaps a label, with no words that could contradict it. */
+const CAPTION_WORDS = 3;
+
+const lengthOf = (ref: PassageRef): number => ref.verseEnd - ref.verseStart + 1;
+const touches = ({ refs }: Candidate, ref: PassageRef): boolean => refs.some((own) => refsOverlap(own, ref));
+const isCloseTo = (best: Candidate, rival: Candidate): boolean =>
+  best.score - rival.score < 4 + best.score * 0.08;
+const isConvincing = ({ score, overlap, pageShare }: Candidate): boolean =>
+  overlap >= SURE_OVERLAP && (score * pageShare >= SURE_SCORE || overlap * pageShare >= 0.85);
+
+/** A caption names just the passage quoted. A running head or a footnote names more, or less, or something else. */
+function isCaptionOf(printed: PassageRef, { refs: [read] }: Candidate): boolean {
+  if (!read || !refsOverlap(printed, read)) return false;
+  const holdsAll = printed.verseStart <= read.verseStart && read.verseEnd <= printed.verseEnd;
+  const isCutShort = printed.verseStart === read.verseStart && lengthOf(read) <= 2;
+  return holdsAll && !isWholeChapter(printed) && (isCutShort || lengthOf(printed) <= lengthOf(read) + 2);
+}
+
+function answer(first: PassageRef[], others: PassageRef[], unsure: boolean): PageMatch {
+  const refs = uniqWith([...first, ...others], refsOverlap)
+    .slice(0, MOST_OFFERED)
+    .map((ref) => ({ ...ref, verseEnd: Math.min(ref.verseEnd, ref.verseStart + MAX_ENTERED_VERSES - 1) }));
+  return { refs, unsure: unsure || refs.length === 0 };
+}
+
+/** A printed reference comes first, unless the page's words contradict it. `candidates` are best first. */
+export function decide(printed: PassageRef[], candidates: Candidate[], wordCount: number): PageMatch {
+  const [best] = candidates;
+  const plausible = candidates.filter(({ score }) => score >= LEAST_SCORE);
+  const others = plausible.map(({ refs }) => refs[0]!);
+  if (!best || (wordCount <= CAPTION_WORDS && printed.length > 0)) {
+    return answer(printed, [], wordCount > CAPTION_WORDS || printed.length > 1);
+  }
+
+  const isUncontradicted = (one: Candidate): boolean =>
+    !isConvincing(best) ||
+    isCloseTo(best, one) ||
+    (one.score >= best.score * 0.6 && printed.some((ref) => isCaptionOf(ref, one)));
+  const cited = candidates.find((one) => printed.some((ref) => touches(one, ref)) && isUncontradicted(one));
+  if (cited && cited.score >= best.score / 3) {
+    const caption = printed.find((ref) => isCaptionOf(ref, cited));
+    const agrees = cited.overlap >= SURE_OVERLAP && (cited.pageShare >= 0.5 || cited.score >= SURE_SCORE);
+    return answer(caption ? [caption] : cited.refs, others, !agrees);
+  }
+  if (best.score < (printed.length > 0 && !isConvincing(best) ? SURE_SCORE : LEAST_SCORE))
+    return answer(printed, others, true);
+
+  // Between parallel passages, a running head that names the book settles it.
+  const rivals = candidates.filter(
+    (one) => one === best || (isCloseTo(best, one) && !touches(one, best.refs[0]!)),
+  );
+  const headed = rivals.filter(({ refs: [read] }) =>
+    printed
+      .slice(0, 1)
+      .some(({ book, chapter }) => book === read!.book && Math.abs(chapter - read!.chapter) <= 1),
+  );
+  const [chosen = best, rival] = headed.length > 0 ? headed : rivals;
+  return answer(chosen.refs, others, rival !== undefined || !isConvincing(chosen));
+}
