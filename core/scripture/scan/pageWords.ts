@@ -20,7 +20,7 @@ export function readPageWords(text: string): PageWord[] {
   const termFor = memoize(termOf);
   const words: PageWord[] = [];
   let line = 0;
-  let after: PageWord['after'] = 'stop';
+  let after = 'stop' as PageWord['after'];
   let printedNumber: number | undefined;
 
   for (const piece of mended.match(PIECE) ?? []) {
