@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { TimedLine } from '../../core/library/timedLine';
+import { paragraphsOf } from '../../core/notes/paragraphTimes';
 import type { Db } from './db';
-import { aiResults, attachments, flashcards, type NotePart, notes } from './schema';
+import { listPhotos } from './photos';
+import { aiResults, flashcards, type NotePart, notes } from './schema';
 
 const untimed = (texts: (string | null)[]): TimedLine[] =>
   texts.flatMap((text) => (text ? [{ text, atSec: null }] : []));
@@ -18,9 +20,7 @@ const READERS: Record<NotePart, (db: Db, noteId: string) => Promise<TimedLine[]>
   async typed(db, noteId) {
     const { userText, paragraphTimes } = notes;
     const rows = await db.select({ userText, paragraphTimes }).from(notes).where(eq(notes.id, noteId));
-    return rows.flatMap((row) =>
-      row.userText.split('\n').map((text, line) => ({ text, atSec: row.paragraphTimes[line] ?? null })),
-    );
+    return rows.flatMap(paragraphsOf);
   },
   async ai(db, noteId) {
     const { summary, takeaways, insights, prompts, prayer } = aiResults;
@@ -31,12 +31,7 @@ const READERS: Record<NotePart, (db: Db, noteId: string) => Promise<TimedLine[]>
     return untimed(rows.flatMap((row) => Object.values(row).flat()));
   },
   async slides(db, noteId) {
-    const rows = await db
-      .select({ text: attachments.text, atSec: attachments.atSec })
-      .from(attachments)
-      .where(eq(attachments.noteId, noteId))
-      .orderBy(attachments.createdAt);
-    return rows.map(({ text, atSec }) => ({ text: text ?? '', atSec }));
+    return (await listPhotos(db, noteId)).map(({ text, atSec }) => ({ text: text ?? '', atSec }));
   },
   async cards(db, noteId) {
     const { front, back } = flashcards;

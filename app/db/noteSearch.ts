@@ -20,6 +20,10 @@ import { NOTE_PART, type NotePart, type NoteReference, noteReferences, notes } f
 
 /** Where a snippet is best taken from: the user's own words, then the preacher's, then the model's. */
 const SHOWN_FIRST: NotePart[] = ['typed', 'transcript', 'slides', 'ai', 'cards', 'heading'];
+const NOTES_PER_PAGE = 40;
+/** Fewer, since each may read a transcript for its snippet. */
+const HITS_PER_PAGE = 8;
+
 const EVERY_ROW: Slice = { limit: -1, offset: 0 };
 
 export interface NoteCriteria extends NoteFilter {
@@ -46,6 +50,8 @@ export interface NotePage {
   /** True when text or a filter other than the folder may have left notes out. */
   narrowed: boolean;
 }
+
+export const pageSizeFor = ({ text }: NoteCriteria): number => (text ? HITS_PER_PAGE : NOTES_PER_PAGE);
 
 async function passageExcerpt(db: Db, noteId: string, passages: PassageRef[]): Promise<Excerpt | null> {
   const mentions = await db

@@ -8,14 +8,10 @@ import { uniqBy } from 'es-toolkit/array';
 import { type CountedFolder, listFolders } from '../db/folders';
 import { listUsedNames, type NamedDetail } from '../db/noteDetails';
 import { findNote } from '../db/notes';
-import { findNotePage, type NoteCriteria, type NotePage } from '../db/noteSearch';
+import { findNotePage, type NoteCriteria, type NotePage, pageSizeFor } from '../db/noteSearch';
 import type { Note } from '../db/schema';
 import { useLibraryQuery, watchedDbFor } from './queries';
 import { useServices } from './services';
-
-const NOTES_PER_PAGE = 40;
-/** Fewer, since each may read a transcript for its snippet. */
-export const HITS_PER_PAGE = 8;
 
 const joinPages = ({ pages }: { pages: NotePage[] }): NotePage => ({
   ...pages[0]!,
@@ -28,7 +24,7 @@ const joinPages = ({ pages }: { pages: NotePage[] }): NotePage => ({
 /** While it is not `inView` it rests, so that typing in a note above it rereads nothing. */
 export function useNoteList(criteria: NoteCriteria, inView: boolean): UseInfiniteQueryResult<NotePage> {
   const { library } = useServices();
-  const limit = criteria.text ? HITS_PER_PAGE : NOTES_PER_PAGE;
+  const limit = pageSizeFor(criteria);
   return useInfiniteQuery({
     queryKey: ['library', 'noteList', criteria],
     queryFn: (query) =>

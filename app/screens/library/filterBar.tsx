@@ -38,9 +38,6 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
           onPress={() => setOpen(each)}
         />
       ))}
-      {FILTERS.some(({ key }) => filter[key]) && (
-        <Chip label="Clear filters" icon="close" onPress={() => onChange({})} />
-      )}
       {sheet &&
         (open.key === 'period' ? (
           <PeriodFilterSheet {...sheet} />

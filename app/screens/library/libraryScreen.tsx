@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, IconButton } from '../../components/button';
 import { type MenuItem, MenuSheet } from '../../components/menuSheet';
 import { EmptyState } from '../../components/states';
-import { listAllCards } from '../../db/sharedParts';
+import { listAllCards } from '../../db/exportedCards';
 import { useFolders } from '../../store/library';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/text';
-import { TARGET } from '../../constants/layout';
+import { SPACE, TARGET } from '../../constants/layout';
 import { layout } from '../../styles';
 
 interface Props {
@@ -22,5 +22,10 @@ export const ListHeading = ({ title, count, children }: Props): ReactElement => 
 );
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'space-between', alignContent: 'center', minHeight: TARGET },
+  line: {
+    justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: TARGET,
+    marginRight: -SPACE.md,
+  },
 });

@@ -117,7 +117,11 @@ export function NoteBrowser({ title, folderId, menuButton, empty, children }: Pr
             {!narrowed && children}
             {(narrowed || total > 0) && (
               <View>
-                <ListHeading title={narrowed ? 'Matching notes' : 'Notes'} count={total} />
+                <ListHeading title={narrowed ? 'Matching notes' : 'Notes'} count={total}>
+                  {Object.values(narrowing.filter).some(Boolean) && (
+                    <Button kind="text" label="Clear filters" onPress={() => narrow({ filter: {} })} />
+                  )}
+                </ListHeading>
                 <FilterBar filter={narrowing.filter} onChange={(filter) => narrow({ filter })} />
               </View>
             )}

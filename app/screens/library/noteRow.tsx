@@ -8,7 +8,7 @@ import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { RADIUS, SPACE, TARGET } from '../../constants/layout';
 import type { NoteSummary } from '../../db/noteLists';
-import { layout, themedSheet } from '../../styles';
+import { themedSheet } from '../../styles';
 import { useRouter } from '../shared/routes';
 import { NoteMenu } from './noteMenu';
 import { NoteTags, tagsOf } from './noteTags';
@@ -47,13 +47,16 @@ export function NoteCard({ note, onMenu, checked, detail, children, ...presses }
         aria-checked={checked}
         style={styles.body}
       >
-        <View style={layout.row}>
-          <Text variant="serifLabel" numberOfLines={2} style={layout.shrink}>
-            {note.title}
-          </Text>
-          {note.pinned && <Icon name="pin" size="inline" tone="accent" />}
-        </View>
+        <Text variant="serifLabel" numberOfLines={2}>
+          {note.title}
+        </Text>
         <Text variant="meta" tone="hint" numberOfLines={2}>
+          {note.pinned && (
+            <Text variant="meta" tone="accent">
+              <Icon name="pin" size="meta" tone="accent" />
+              {'Pinned · '}
+            </Text>
+          )}
           {byline.join(' · ')}
         </Text>
         <NoteTags note={note} />

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type NoteDocument, SHARE_PARTS } from '../../../core/share/noteDocument';
 import { Button } from '../../components/button';
-import { Chip, ChipChoice } from '../../components/chips';
+import { ChipChoice } from '../../components/chips';
+import { Icon } from '../../components/icon';
 import { Section } from '../../components/section';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
 import { Loaded } from '../shared/loaded';
@@ -41,16 +43,25 @@ function Choices({ whole, choices }: { whole: NoteDocument; choices: ShareChoice
       </View>
       {format !== 'anki' && (
         <Section title="Include">
-          <View style={[layout.wrap, styles.parts]}>
+          <View style={styles.parts}>
             {parts.map((part) => (
-              <Chip
+              <Touchable
                 key={part}
                 role="checkbox"
                 label={SHARE_PARTS[part]}
-                icon={isChosen(part) ? 'checkmark' : 'add'}
-                selected={isChosen(part)}
+                aria-checked={isChosen(part)}
                 onPress={() => toggle(part)}
-              />
+                style={[layout.row, styles.part]}
+              >
+                <Icon
+                  name={isChosen(part) ? 'checkbox' : 'square-outline'}
+                  size="action"
+                  tone={isChosen(part) ? 'accent' : 'outline'}
+                />
+                <Text variant="secondary" style={layout.shrink}>
+                  {SHARE_PARTS[part]}
+                </Text>
+              </Touchable>
             ))}
           </View>
         </Section>
@@ -96,4 +107,7 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ parts: { rowGap: 0, marginVertical: -SPACE.sm } });
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -SPACE.sm },
+  part: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACE.xs },
+});

@@ -11,7 +11,7 @@ import { readPassageText } from '../../db/bible';
 import { listCards } from '../../db/cards';
 import type { Db } from '../../db/db';
 import { findNote } from '../../db/notes';
-import { listSharedPhotos } from '../../db/sharedParts';
+import { listPhotos } from '../../db/photos';
 import type { Context } from '../context';
 
 /** A longer passage is only named, unless it is the one that was scanned. */
@@ -54,7 +54,7 @@ export async function readNoteDocument(db: Db, bible: BibleAccess, noteId: strin
       userText: note.userText,
       result,
       passages: await Promise.all(uniqBy(listed, packRef).map((ref) => quote(bible, ref))),
-      photos: await listSharedPhotos(db, noteId),
+      photos: await listPhotos(db, noteId),
       cards: await listCards(db, noteId),
     }),
   };
