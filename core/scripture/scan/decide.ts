@@ -10,9 +10,9 @@ export interface PageMatch {
 
 const MOST_OFFERED = 3;
 const SURE_OVERLAP = 0.6;
-/** Scores are log-odds. Everyday prose reaches the first of these somewhere in the Bible, and a hymn the second. */
-const LEAST_SCORE = 12;
-const SURE_SCORE = 35;
+/** Scores are log-odds. A few words of any prose reach the first somewhere in the Bible; a hymn may near the second. */
+const LEAST_SCORE = 8;
+const SURE_SCORE = 30;
 /** A page this short is a reference and perhaps a label, with no words that could contradict it. */
 const CAPTION_WORDS = 3;
 
@@ -20,6 +20,8 @@ const lengthOf = (ref: PassageRef): number => ref.verseEnd - ref.verseStart + 1;
 const touches = ({ refs }: Candidate, ref: PassageRef): boolean => refs.some((own) => refsOverlap(own, ref));
 const isCloseTo = (best: Candidate, rival: Candidate): boolean =>
   best.score - rival.score < 4 + best.score * 0.08;
+const isPlausible = ({ score, pageShare }: Candidate): boolean =>
+  score >= SURE_SCORE || score * pageShare ** 2 >= LEAST_SCORE;
 const isConvincing = ({ score, overlap, pageShare }: Candidate): boolean =>
   overlap >= SURE_OVERLAP && (score * pageShare >= SURE_SCORE || overlap * pageShare >= 0.85);
 
@@ -41,7 +43,7 @@ function answer(first: PassageRef[], others: PassageRef[], unsure: boolean): Pag
 /** A printed reference comes first, unless the page's words contradict it. `candidates` are best first. */
 export function decide(printed: PassageRef[], candidates: Candidate[], wordCount: number): PageMatch {
   const [best] = candidates;
-  const plausible = candidates.filter(({ score }) => score >= LEAST_SCORE);
+  const plausible = candidates.filter(isPlausible);
   const others = plausible.map(({ refs }) => refs[0]!);
   if (!best || (wordCount <= CAPTION_WORDS && printed.length > 0)) {
     return answer(printed, [], wordCount > CAPTION_WORDS || printed.length > 1);
@@ -57,8 +59,8 @@ export function decide(printed: PassageRef[], candidates: Candidate[], wordCount
     const agrees = cited.overlap >= SURE_OVERLAP && (cited.pageShare >= 0.5 || cited.score >= SURE_SCORE);
     return answer(caption ? [caption] : cited.refs, others, !agrees);
   }
-  if (best.score < (printed.length > 0 && !isConvincing(best) ? SURE_SCORE : LEAST_SCORE))
-    return answer(printed, others, true);
+  const yieldsToPrinted = printed.length > 0 && best.score < SURE_SCORE && !isConvincing(best);
+  if (yieldsToPrinted || !isPlausible(best)) return answer(printed, others, true);
 
   // Between parallel passages, a running head that names the book settles it.
   const rivals = candidates.filter(

@@ -1,0 +1,89 @@
+import { seededRandom } from '../../../bench/measure';
+import { findReferences } from '../../../core/scripture/findReferences';
+import { formatRef } from '../../../core/scripture/passageRef';
+import { spokenSermon } from '../../../dev/sample/spokenSermon';
+
+const MINUTE = 'And that is a hard thing to hear, but we need to sit with it for a while. '.repeat(8);
+
+/** The passages in a sermon with a minute's talk between each of these remarks. */
+const heardIn = (...remarks) => findReferences(remarks.join(` ${MINUTE}`)).map(({ ref }) => formatRef(ref));
+
+test('a bare verse is in the chapter opened long before, which is then no longer the whole chapter', () => {
+  expect(heardIn('Open your Bibles to Luke 15.', MINUTE.repeat(20), 'Look at verse 12.')).toEqual([
+    'Luke 15:12',
+  ]);
+});
+
+test('after a verse quoted in passing, the sermon is back in its text', () => {
+  expect(
+    heardIn(
+      'Our text is Ephesians 2, verses 1 to 10.',
+      'Verse 4 is the hinge.',
+      'Titus 3, 5 agrees.',
+      'Now verse 8.',
+    ),
+  ).toEqual(['Ephesians 2:1–10', 'Ephesians 2:4', 'Titus 3:5', 'Ephesians 2:8']);
+});
+
+test('an aside keeps the verses said with it, until the preacher returns', () => {
+  expect(
+    heardIn(
+      'Turn to John chapter 10. We will read verses 11 to 18.',
+      'See verse 11.',
+      'Think of Ezekiel 34. There the shepherds feed themselves, verse 2, and in verse 4 they ignore the weak.',
+      'Back in our passage, verse 14.',
+    ),
+  ).toEqual(['John 10:11–18', 'John 10:11', 'Ezekiel 34:2', 'Ezekiel 34:4', 'John 10:14']);
+});
+
+test('the call to worship gives way to the sermon’s text', () => {
+  expect(
+    heardIn(
+      'We are called to worship by Psalm 95, verses 1 to 7.',
+      'Please turn to Mark 4.',
+      'In verse 3 a farmer goes out.',
+    ),
+  ).toEqual(['Psalm 95:1–7', 'Mark 4:3']);
+});
+
+test('a bare chapter is in the book being preached, whoever else is mentioned', () => {
+  expect(
+    heardIn(
+      'We are in Acts 3, verse 1.',
+      'Peter and John go up to pray.',
+      'Then in chapter 4, verse 13.',
+      'And verse 20.',
+    ),
+  ).toEqual(['Acts 3:1', 'Acts 4:13', 'Acts 4:20']);
+});
+
+test('a book named without its number is the one that is open', () => {
+  expect(heardIn('Second Timothy 1, verse 7.', 'Later, in Timothy 3, 16.')).toEqual([
+    '2 Timothy 1:7',
+    '2 Timothy 3:16',
+  ]);
+});
+
+test('a book of one chapter needs none named', () => {
+  expect(heardIn('We come to the letter of Jude.', 'Verse 24 is the blessing.')).toEqual(['Jude 1:24']);
+});
+
+test('the verses of a hymn and the chapters of another book are not Scripture', () => {
+  expect(
+    heardIn(
+      'Romans 5, verse 1.',
+      'Lewis says it in his book, in chapter 3.',
+      'Verse 2 of Amazing Grace knows this.',
+      'Let us stand and sing verses 1 and 3. The choir will take verse 4.',
+    ),
+  ).toEqual(['Romans 5:1']);
+});
+
+test('a verse that no open chapter has is left out', () => {
+  expect(heardIn('Psalm 23, verse 1.', 'Look at verse 40.')).toEqual(['Psalm 23:1']);
+});
+
+test.each([1, 2, 3, 4, 5])('a whole generated sermon is followed through its asides (seed %i)', (seed) => {
+  const { text, refs } = spokenSermon(seededRandom(seed * 7919), 5000);
+  expect(findReferences(text).map(({ ref }) => formatRef(ref))).toEqual(refs.map(formatRef));
+});
