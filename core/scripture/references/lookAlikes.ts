@@ -5,6 +5,7 @@ import { AND, THROUGH } from './vocabulary';
 const UNITS = words(`
   times years year months weeks week days hours minutes seconds nights centuries decades generations more
   am pm o'clock percent % / dollars bucks cents pounds miles feet inches degrees hundred thousand million billion`);
+const HALF_DAYS = words('am pm a p');
 const THINGS = words(`
   things ways points reasons questions words lessons steps parts truths examples stories parables books letters pages
   people men women kids children sons daughters brothers sisters boys girls guys friends students others
@@ -16,8 +17,10 @@ const AFTER_PRONOUN_ONE = words(`
 
 /** Whether the number at the cursor counts or times something: "three things", "3 or 4 days", "10 a.m." */
 export function countsSomething(cursor: Cursor): boolean {
-  const isRough = (cursor.is('or', 1) || cursor.is(THROUGH, 1)) && cursor.peek(2).number !== undefined;
-  const next = isRough ? 3 : cursor.is('-', 1) && cursor.isJoined(1) ? 2 : 1;
+  const isPair =
+    (cursor.is('or', 1) || cursor.is(THROUGH, 1) || (cursor.is(':', 1) && cursor.is(HALF_DAYS, 3))) &&
+    cursor.peek(2).number !== undefined;
+  const next = isPair ? 3 : cursor.is('-', 1) && cursor.isJoined(1) ? 2 : 1;
   if (cursor.startsLine(next)) return false;
   return (
     cursor.is(UNITS, next) ||

@@ -11,15 +11,19 @@ interface OpenBook {
   namedAt: number;
 }
 
-const WEIGHTS = { citations: 1.5, distance: -1, justNamed: 3 };
+const WEIGHTS = { citations: 1.5, distance: -1, justNamed: 7, justNamedPerson: 3 };
+/** These names are more often people in another book: "James and John in chapter 10". */
+const PEOPLE_ELSEWHERE = /^(JOS|JHN|JAS|TIT|.SA|.TI|.PE)$/;
 /** In tokens: "Luke tells us in chapter 2". */
 const JUST_NAMED = 8;
 
-function likelihood({ citations, citedAt, namedAt }: OpenBook, { from }: Mention): number {
+function likelihood({ book, citations, citedAt, namedAt }: OpenBook, { from }: Mention): number {
   return (
     WEIGHTS.citations * Math.log1p(citations) +
     WEIGHTS.distance * Math.log(10 + Math.min(from - citedAt, 3000)) +
-    WEIGHTS.justNamed * Number(from - namedAt <= JUST_NAMED)
+    (from - namedAt <= JUST_NAMED
+      ? WEIGHTS[PEOPLE_ELSEWHERE.test(book) ? 'justNamedPerson' : 'justNamed']
+      : 0)
   );
 }
 

@@ -1,6 +1,6 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 import { type BookCode, lastVerse } from '../books';
-import type { PassageRef } from '../passageRef';
+import { type PassageRef, wholeChapter } from '../passageRef';
 import { type Cursor, words } from './cursor';
 import type { Mention } from './mention';
 
@@ -50,9 +50,12 @@ const standing = (open: OpenChapter, at: number): number =>
   WEIGHTS.turnedTo * Number(open.turnedTo);
 
 function likelihood(open: OpenChapter, at: number, verse: number, isReturn: boolean): number {
-  const { reading, verses, lastVisit } = open;
+  const { verses, lastVisit, turnedTo } = open;
+  // A chapter turned to with no verses named is read from its start.
+  const reading = open.reading ?? (turnedTo && !verses ? wholeChapter(open.book, open.chapter) : undefined);
   const inReading = reading && verse >= reading.verseStart && verse <= reading.verseEnd;
-  const follows = verses !== undefined && verse >= verses.verseStart - 1 && verse <= verses.verseEnd + 3;
+  const last = verses ?? reading;
+  const follows = last !== undefined && verse >= last.verseStart - 1 && verse <= last.verseEnd + 3;
   return (
     standing(open, at) +
     WEIGHTS.awaitsVerse * Number(lastVisit === 'chapter' && at - open.at <= 40) +
