@@ -20,3 +20,6 @@ export async function signUpAndSend(page) {
   await expect(button(page, 'Send')).toBeHidden();
   return account;
 }
+
+/** The dev server transcribes for real, which takes a while on a busy machine. */
+export const expectResult = (page) => expect(page.getByRole('tabpanel')).toBeVisible({ timeout: 150_000 });
