@@ -1,0 +1,63 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { createFileStore } from '../../app/adapters/fileStore';
+import { withWriter } from '../../app/ports/withWriter';
+import * as queries from '../../app/store/queries';
+import * as workflows from '../../app/workflows/services';
+import bundled from '../../generated/bundled.json';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+
+jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
+
+jest.mock('expo-asset', () => ({
+  Asset: {
+    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///mock/document/asset.db' }) }),
+  },
+}));
+
+// expo-sqlite's statement API, over real SQLite.
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync(name) {
+    const databases = jest.requireActual('../../dev/node/databases').createNodeDatabases();
+    const connection = await (name === 'library.db' ? databases.openLibrary() : databases.openBundled());
+    const prepareAsync = async (sql) => ({
+      async executeForRawResultAsync(params) {
+        const rows = await connection.query(sql, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    });
+    return { execAsync: connection.exec, prepareAsync };
+  },
+}));
+
+test('the phone’s entry, with no Firebase settings, replaces an older Bible and opens every tab', async () => {
+  const opening = jest.spyOn(workflows, 'openServices');
+  const creating = jest.spyOn(queries, 'createQueryClient');
+  const files = createFileStore();
+  for (const path of ['asset.db', 'SQLite/bundled-older.db', 'SQLite/library.db']) {
+    await withWriter(files, path, (writer) => writer.write(Uint8Array.of(1)));
+  }
+
+  jest.requireActual('../../index');
+  const [[Root]] = registerRootComponent.mock.calls;
+  const { unmount } = render(<Root />);
+
+  expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Genesis 1/)).toBeOnTheScreen();
+  expect((await files.list('SQLite')).sort()).toEqual([
+    `SQLite/bundled-${bundled.version}.db`,
+    'SQLite/library.db',
+  ]);
+  for (const name of ['Bible', 'Saved', 'Library']) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  }
+
+  const services = await opening.mock.results[0].value;
+  expect(services.notices.store.getState().current).toBeNull();
+  unmount();
+  creating.mock.results[0].value.clear();
+  await services.shutDown();
+});
