@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { APP_URL, EMULATORS } from './dev/addresses';
+import { APP_URL } from './dev/addresses';
+import { FUNCTIONS_URL } from './dev/emulatorAdmin';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -19,7 +20,8 @@ export default defineConfig({
     },
     {
       command: 'tsx test/e2e/support/serveEmulators.ts',
-      port: EMULATORS.functions.port,
+      url: `${FUNCTIONS_URL}/getJob`,
+      wait: { stdout: /emulators ready/ },
       reuseExistingServer: true,
       timeout: 300_000,
       gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
