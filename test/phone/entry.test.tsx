@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
 import { createFileStore } from '../../app/adapters/fileStore';
 import { withWriter } from '../../app/ports/withWriter';
 import * as queries from '../../app/store/queries';
@@ -9,12 +10,6 @@ import bundled from '../../generated/bundled.json';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
-
-jest.mock('expo-asset', () => ({
-  Asset: {
-    fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///mock/document/asset.db' }) }),
-  },
-}));
 
 // expo-sqlite's statement API, over real SQLite.
 jest.mock('expo-sqlite', () => ({
@@ -35,6 +30,12 @@ jest.mock('expo-sqlite', () => ({
 test('the phone’s entry, with no Firebase settings, replaces an older Bible and opens every tab', async () => {
   const opening = jest.spyOn(workflows, 'openServices');
   const creating = jest.spyOn(queries, 'createQueryClient');
+  const asset = {
+    localUri: 'file:///mock/document/asset.db',
+    downloaded: true,
+    downloadAsync: async () => asset,
+  };
+  jest.spyOn(Asset, 'fromModule').mockReturnValue(asset);
   const files = createFileStore();
   for (const path of ['asset.db', 'SQLite/bundled-older.db', 'SQLite/library.db']) {
     await withWriter(files, path, (writer) => writer.write(Uint8Array.of(1)));
