@@ -31,3 +31,12 @@ export const payloadOf = (frames) => Buffer.concat(frames.map((frame) => frame.s
 
 /** The same, taken out of an m4a by ffmpeg. */
 export const payloadIn = (file) => ffmpeg(['-i', file, '-map', '0:a', '-c', 'copy', '-f', 'data', '-']);
+
+/** The frames in an MP4 file made by ffmpeg, which takes the `options`. */
+export function writeAsMp4(file, frames, options = []) {
+  ffmpeg(
+    ['-f', 'aac', '-i', '-', '-c', 'copy', '-bsf:a', 'aac_adtstoasc', ...options, '-f', 'ipod', file],
+    Buffer.concat(frames),
+  );
+  return file;
+}
