@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import { findNote } from '../../db/notes';
 import { useLibraryQuery } from '../../store/queries';
 import { useRecordingNoteId } from '../../store/recording';
 import { useServices } from '../../store/services';
+import { layout } from '../../styles';
 import { AddPhotoButton } from '../note/addPhotoButton';
 import { NoteEditor } from '../note/noteEditor';
 import { PhotoStrip } from '../note/photoStrip';
@@ -40,7 +41,7 @@ function OpenRecording({ noteId }: { noteId: string }): ReactElement {
   }, [hasEnded, isFocused, noteId, router]);
 
   return (
-    <Page title="Record" scroll={false} footer={<RecordControls noteId={noteId} />}>
+    <Page title={null} scroll={false} footer={<RecordControls noteId={noteId} />}>
       <RecordingHead />
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -48,9 +49,15 @@ function OpenRecording({ noteId }: { noteId: string }): ReactElement {
         contentContainerStyle={styles.content}
       >
         <RecordingWarning />
-        <Notes noteId={noteId} />
-        <PhotoStrip noteId={noteId} />
-        <AddPhotoButton noteId={noteId} audioSec={audioSec} />
+        <View style={styles.notes}>
+          <Notes noteId={noteId} />
+        </View>
+        <View style={layout.wrap}>
+          <AddPhotoButton noteId={noteId} audioSec={audioSec} />
+          <View style={styles.photos}>
+            <PhotoStrip noteId={noteId} />
+          </View>
+        </View>
       </ScrollView>
     </Page>
   );
@@ -65,5 +72,7 @@ export function RecordScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  notes: { flex: 1, minHeight: 160 },
+  photos: { flex: 1, minWidth: 96 },
 });

@@ -41,7 +41,7 @@ export function RecordingStart(): ReactElement {
     );
   }
   return (
-    <Page title="Record" scroll={false}>
+    <Page title={null} scroll={false}>
       <RecordingHead />
       {step.kind === 'reminder' && (
         <ConfirmDialog
