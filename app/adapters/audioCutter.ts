@@ -8,6 +8,7 @@ import { newId } from '../../core/ids';
 import type { AudioCutter, CutFile } from '../ports/audioCutter';
 import { type FileStore, TEMP_FOLDER } from '../ports/fileStore';
 import { withReader } from '../ports/withReader';
+import { withWriter } from '../ports/withWriter';
 
 /** More than the last part-frame and unwritten disk block that a kill or a flat battery leaves. */
 const DAMAGE_BYTES = 16 * 1024;
@@ -21,8 +22,7 @@ async function writeChecked(files: FileStore, tracks: AacTrack[], startSec: numb
   const path = `${TEMP_FOLDER}/${newId()}.m4a`;
   const frameCount = sumBy(tracks, (track) => track.sizes.length);
   try {
-    const writer = await files.openWriter(path);
-    await writeM4a(tracks, (bytes) => writer.write(bytes)).finally(() => writer.close());
+    await withWriter(files, path, (writer) => writeM4a(tracks, writer.write));
     const written = await withReader(files, path, readM4a);
     if (written?.sizes.length !== frameCount) throw new Error('The repackaged audio is not whole.');
     return { path, startSec, endSec: startSec + secondsOf(frameCount, written.format) };

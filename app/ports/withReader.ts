@@ -1,4 +1,5 @@
-import { type ByteSource, paced } from '../../core/audio/byteSource';
+import type { ByteSource } from '../../core/audio/byteSource';
+import { createPacer } from '../../core/pacer';
 import type { FileStore } from './fileStore';
 
 /** Keeps a file open for as long as `work` runs, giving way to the interface between reads. */
@@ -8,9 +9,7 @@ export async function withReader<T>(
   work: (source: ByteSource) => Promise<T>,
 ): Promise<T> {
   const reader = await files.openReader(location);
-  try {
-    return await work(paced(reader));
-  } finally {
-    await reader.close();
-  }
+  const pace = createPacer();
+  const read: ByteSource['read'] = (offset, length) => pace().then(() => reader.read(offset, length));
+  return work({ size: reader.size, read }).finally(() => reader.close());
 }

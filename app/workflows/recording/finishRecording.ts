@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
-import type { AudioPart, NoteAudio } from '../../../core/notes/note';
+import type { AudioPart } from '../../../core/notes/note';
+import type { Db } from '../../db/db';
 import { markDiscarded } from '../../db/discardedFiles';
 import { changeNote } from '../../db/notes';
 import { changeSegment, deleteSegment } from '../../db/recordings';
@@ -22,11 +23,12 @@ const MARGIN_BYTES = 2 * 1024 * 1024;
 const isAudible = ({ durationSec }: Segment): boolean => durationSec > 0;
 const lengthOf = (parts: { durationSec: number }[]): number => sumBy(parts, (part) => part.durationSec);
 
-const audioOf = (parts: AudioPart[]): NoteAudio => ({
-  audioUri: parts[0]?.uri ?? null,
-  durationSec: parts.length > 0 ? lengthOf(parts) : null,
-  audioParts: parts.length > 1 ? parts : null,
-});
+async function giveAudio(tx: Db, noteId: string, parts: AudioPart[], now: Date): Promise<void> {
+  const [first, second] = parts;
+  if (!first) return;
+  const audio = { audioUri: first.uri, durationSec: lengthOf(parts), audioParts: second ? parts : null };
+  await changeNote(tx, noteId, audio, now);
+}
 
 /** Neighbors that can be joined, grouped. Nearly always that is all of them. */
 function runsOf(segments: Segment[]): [Segment, ...Segment[]][] {
@@ -72,7 +74,7 @@ async function saveRepackaged(context: Needs, noteId: string, segments: Segment[
       parts.push(part);
     }
     await library.transaction(async (tx) => {
-      await changeNote(tx, noteId, audioOf(parts), clock.now());
+      await giveAudio(tx, noteId, parts, clock.now());
       for (const segment of segments) {
         if (segment.isDamaged)
           await changeSegment(tx, segment.id, { kind: 'damaged', path: pathOf(segment) });
@@ -98,7 +100,7 @@ async function saveAsRecorded(
   }
   const parts = kept.map(({ path, durationSec }) => ({ uri: path, durationSec }));
   await library.transaction(async (tx) => {
-    await changeNote(tx, noteId, audioOf(parts), clock.now());
+    await giveAudio(tx, noteId, parts, clock.now());
     for (const { id, path } of kept) await changeSegment(tx, id, { path });
   });
 }
