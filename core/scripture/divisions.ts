@@ -21,6 +21,8 @@ const SHORT_NAMES: Partial<Record<BookCode, string>> = {
   DEU: 'Deut',
   JOS: 'Josh',
   JDG: 'Judg',
+  '1KI': '1 Kgs',
+  '2KI': '2 Kgs',
   EST: 'Esth',
   PSA: 'Ps',
   PRO: 'Prov',

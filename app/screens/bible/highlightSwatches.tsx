@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../core/scripture/highlights';
 import { Icon } from '../../components/icon';
-import { Text } from '../../components/text';
-import { Touchable } from '../../components/touchable';
 import { LIGHT } from '../../constants/colors';
 import { ICON_SIZE, RADIUS, SPACE } from '../../constants/layout';
 import { HIGHLIGHTS } from '../../constants/reader';
-import { themedSheet } from '../../styles';
+import { layout, themedSheet } from '../../styles';
+import { CaptionedButton } from './captionedButton';
 
 interface Props {
   /** Null when the passage is not all one color. */
@@ -21,43 +20,35 @@ interface Props {
 export function HighlightSwatches({ current, onPick, onClear }: Props): ReactElement {
   const styles = useSheet();
   return (
-    <View role="radiogroup" aria-label="Highlight" style={styles.swatches}>
+    <View role="radiogroup" aria-label="Highlight" style={layout.wrap}>
       {HIGHLIGHT_COLORS.map((color) => (
-        <Touchable
+        <CaptionedButton
           key={color}
           role="radio"
           aria-checked={color === current}
+          caption={HIGHLIGHTS[color].label}
           label={`Highlight ${color}`}
           onPress={() => onPick(color)}
-          style={styles.choice}
         >
           <View style={[styles.disc, { backgroundColor: HIGHLIGHTS[color].swatch }]}>
             {color === current && (
               <Ionicons name="checkmark" size={ICON_SIZE.row} color={LIGHT.text} aria-hidden />
             )}
           </View>
-          <Text variant="meta" tone="hint">
-            {HIGHLIGHTS[color].label}
-          </Text>
-        </Touchable>
+        </CaptionedButton>
       ))}
       {onClear && (
-        <Touchable label="Clear highlight" onPress={() => onClear()} style={styles.choice}>
+        <CaptionedButton caption="Clear" label="Clear highlight" onPress={onClear}>
           <View style={[styles.disc, styles.blank]}>
             <Icon name="close" tone="hint" />
           </View>
-          <Text variant="meta" tone="hint">
-            Clear
-          </Text>
-        </Touchable>
+        </CaptionedButton>
       )}
     </View>
   );
 }
 
 const useSheet = themedSheet((palette) => ({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  choice: { alignItems: 'center', gap: SPACE.xs },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,4 +19,5 @@ export type SourceBible = Map<number, SourceVerse>;
 export const readPackageJson = <T>(path: string): T =>
   JSON.parse(readFileSync(require.resolve(path), 'utf8'));
 
-export const tidy = (text: string): string => text.replace(/\s+/g, ' ').replaceAll("'", '’').trim();
+export const tidy = (text: string): string =>
+  text.replace(/\s+/g, ' ').replaceAll('— ', '—').replaceAll("'", '’').trim();

@@ -18,7 +18,7 @@ export function AppearanceSheet(sheet: Pick<SheetProps, 'visible' | 'onDismiss'>
   const [size, setSize] = usePreference('readerSize');
   const [paper, setPaper] = usePreference('readerPaper');
   return (
-    <Sheet {...sheet} title="Appearance">
+    <Sheet {...sheet} withoutScrim title="Appearance">
       <Text variant="smallLabel" tone="hint">
         Text size
       </Text>

@@ -11,7 +11,6 @@ import type { ChapterVerse } from '../../../db/bible';
 import type { Marginalia } from '../../../store/chapter';
 import { ChapterHeading } from './chapterHeading';
 import { type ChapterRow, chapterRows } from './chapterRows';
-import { TURNERS_HEIGHT } from './pageTurners';
 import type { ReadingPlace } from './useReadingPlace';
 import type { Selection } from './useSelection';
 import { VerseBlock } from './verseBlock';
@@ -29,14 +28,20 @@ interface Props {
 }
 
 /** About what the sheet of verse actions covers. The page ends with as much blank, so the last verse can clear it. */
-const SHEET_HEIGHT = 340;
+const SHEET_HEIGHT = 300;
 
-const VIEWABILITY = { viewAreaCoveragePercentThreshold: 5 };
+/** A verse with no more than this still showing has been read. */
+const SLIVER = 24;
 
-function liftAboveSheet(list: FlashListRef<ChapterRow>, verse: number): void {
+function extentOf(list: FlashListRef<ChapterRow>, verse: number): { top: number; bottom: number } {
   const { y = 0, height = 0 } = list.getLayout(verse - 1) ?? {};
   const top = y + list.getFirstItemOffset();
-  const offset = Math.min(top, top + height + SHEET_HEIGHT - list.getWindowSize().height);
+  return { top, bottom: top + height };
+}
+
+function liftAboveSheet(list: FlashListRef<ChapterRow>, verse: number): void {
+  const { top, bottom } = extentOf(list, verse);
+  const offset = Math.min(top, bottom + SHEET_HEIGHT - list.getWindowSize().height);
   if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
@@ -46,7 +51,6 @@ export function ChapterText(props: Props): ReactElement {
   const rows = useMemo(() => chapterRows(verses, marginalia), [verses, marginalia]);
   const [firstVerse] = useState(place.topVerse);
   const list = useRef<FlashListRef<ChapterRow>>(null);
-  const lastOffset = useRef(0);
 
   const lastSelected = selection.passage?.verseEnd;
   useEffect(() => {
@@ -54,9 +58,13 @@ export function ChapterText(props: Props): ReactElement {
   }, [lastSelected]);
 
   function followScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    const moreToRead = y + layoutMeasurement.height < contentSize.height - SHEET_HEIGHT + TURNERS_HEIGHT;
-    if (y !== lastOffset.current) onReadingOn(moreToRead && y > Math.max(0, lastOffset.current));
-    lastOffset.current = y;
+    const before = place.topVerse();
+    const now =
+      rows.find(({ number }) => list.current && extentOf(list.current, number).bottom > y + SLIVER)?.number ??
+      before;
+    const atEnd = y + layoutMeasurement.height >= contentSize.height - SHEET_HEIGHT;
+    if (now !== before) place.moveTo(now);
+    if (now !== before || atEnd) onReadingOn(!atEnd && now > before && now !== firstVerse);
   }
 
   return (
@@ -81,8 +89,6 @@ export function ChapterText(props: Props): ReactElement {
           {TRANSLATION_NAMES[translation]} · Public domain
         </Text>
       }
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={({ viewableItems: [first] }) => first && place.moveTo(first.item.number)}
       onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
       contentContainerStyle={styles.page}
     />

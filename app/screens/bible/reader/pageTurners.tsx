@@ -8,9 +8,7 @@ import { IconButton } from '../../../components/button';
 import { SPACE, TARGET } from '../../../constants/layout';
 import { themedSheet } from '../../../styles';
 
-/** How much of the page's foot the buttons cover. */
-export const TURNERS_HEIGHT = TARGET + SPACE.lg;
-
+const TURNERS_HEIGHT = TARGET + SPACE.lg;
 const SWIPE = { begins: 32, turns: 72, verticalLeeway: 16 };
 const SLIDE = { transitionProperty: 'transform', transitionDuration: 200 } as const;
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatChapter, type PassageRef } from '../../../../core/scripture/passageRef';
@@ -19,6 +20,7 @@ interface Props {
 
 export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
   const router = useRouter();
+  const inFront = useIsFocused();
   const [sheet, setSheet] = useState<'chapter' | 'appearance' | null>(null);
   const close = (): void => setSheet(null);
   const title = formatChapter(passage.book, passage.chapter);
@@ -38,7 +40,7 @@ export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
       <TranslationButton />
       <IconButton label="Text size and paper" icon="text-outline" onPress={() => setSheet('appearance')} />
       {sheet === 'chapter' && <ChapterChooser current={passage} onPick={onGoTo} onDismiss={close} />}
-      <AppearanceSheet visible={sheet === 'appearance'} onDismiss={close} />
+      <AppearanceSheet visible={sheet === 'appearance' && inFront} onDismiss={close} />
     </View>
   );
 }

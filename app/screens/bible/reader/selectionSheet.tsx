@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { colorThroughout } from '../../../../core/scripture/highlights';
 import { formatRef, packRef, type PassageRef, refsOverlap } from '../../../../core/scripture/passageRef';
 import { sermonsTouching } from '../../../../core/scripture/sermonMentions';
-import { Chip } from '../../../components/chips';
+import { Icon, type IconName } from '../../../components/icon';
 import { LinkRow } from '../../../components/rows';
 import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
+import { SPACE } from '../../../constants/layout';
 import type { Marginalia } from '../../../store/chapter';
-import { layout } from '../../../styles';
+import { CaptionedButton } from '../captionedButton';
 import { HighlightSwatches } from '../highlightSwatches';
 import { MarkDialog, type MarkDraft } from '../markDialog';
 import { ComparisonDialog } from './comparisonDialog';
@@ -31,6 +32,18 @@ export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactEle
   const [comparing, setComparing] = useState(false);
   const touches = (mark: { ref: PassageRef }): boolean => refsOverlap(mark.ref, passage);
   const saved = marginalia.passages.find((mark) => packRef(mark.ref) === packRef(passage));
+  const actions: { icon: IconName; caption: string; onPress: () => void }[] = [
+    { icon: 'create-outline', caption: 'Add note', onPress: () => setDraft({ kind: 'note', ref: passage }) },
+    {
+      icon: saved ? 'bookmark' : 'bookmark-outline',
+      caption: saved ? 'Edit label' : 'Save passage',
+      onPress: () => setDraft({ kind: 'passage', ref: passage, ...saved }),
+    },
+    { icon: 'albums-outline', caption: 'Make flashcard', onPress: makeCard },
+    { icon: 'copy-outline', caption: 'Copy', onPress: copy },
+    { icon: 'share-outline', caption: 'Share', onPress: share },
+    { icon: 'swap-horizontal-outline', caption: 'Compare', onPress: () => setComparing(true) },
+  ];
 
   return (
     <>
@@ -40,21 +53,12 @@ export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactEle
           onPick={paint}
           onClear={marginalia.highlights.some(touches) ? () => paint(null) : undefined}
         />
-        <View style={[layout.wrap, styles.actions]}>
-          <Chip
-            icon="create-outline"
-            label="Add note"
-            onPress={() => setDraft({ kind: 'note', ref: passage })}
-          />
-          <Chip
-            icon={saved ? 'bookmark' : 'bookmark-outline'}
-            label={saved ? 'Edit label' : 'Save passage'}
-            onPress={() => setDraft({ kind: 'passage', ref: passage, ...saved })}
-          />
-          <Chip icon="copy-outline" label="Copy" onPress={copy} />
-          <Chip icon="share-outline" label="Share" onPress={share} />
-          <Chip icon="albums-outline" label="Make flashcard" onPress={makeCard} />
-          <Chip label="Compare" onPress={() => setComparing(true)} />
+        <View style={styles.actions}>
+          {actions.map(({ icon, ...action }) => (
+            <CaptionedButton key={icon} {...action}>
+              <Icon name={icon} size="action" />
+            </CaptionedButton>
+          ))}
         </View>
         {marginalia.notes.filter(touches).map((note) => (
           <LinkRow
@@ -76,4 +80,6 @@ export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ actions: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingTop: SPACE.sm },
+});

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { formatAudioTime } from '../../../../core/audioTime';
 import { formatNoteDate } from '../../../../core/library/noteDate';
+import { leadInTo } from '../../../../core/notes/timeline';
 import { plural } from '../../../../core/plural';
 import { formatRef } from '../../../../core/scripture/passageRef';
 import { Button } from '../../../components/button';
 import { LinkRow } from '../../../components/rows';
 import type { SermonMention } from '../../../db/noteReferences';
-import { useRouter } from '../../shared/routes';
+import { type Routes, useRouter } from '../../shared/routes';
 
 const SHOWN_AT_A_TIME = 10;
 
@@ -17,20 +18,21 @@ const ORIGINS: Record<SermonMention['origin'], string> = {
   scanned: 'scanned',
 };
 
-function SermonLink({
-  mention: { noteId, title, date, ref: passage, origin, atSec },
-}: {
-  mention: SermonMention;
-}): ReactElement {
+function momentOf({ noteId, origin, atSec }: SermonMention): Routes['Note'] {
+  if (atSec === null) return { noteId };
+  return { noteId, atSec: origin === 'heard' ? atSec : leadInTo(atSec), play: true };
+}
+
+function SermonLink({ mention }: { mention: SermonMention }): ReactElement {
+  const { title, date, ref: passage, origin, atSec } = mention;
   const router = useRouter();
-  const moment = atSec === null ? { noteId } : { noteId, atSec, play: true };
   const when = atSec === null ? '' : ` at ${formatAudioTime(atSec)}`;
   return (
     <LinkRow
       icon={atSec === null ? 'document-text-outline' : 'play-circle-outline'}
       label={title}
       detail={`${formatNoteDate(date)} · ${formatRef(passage)} ${ORIGINS[origin]}${when}`}
-      onPress={() => router.navigate('Note', moment)}
+      onPress={() => router.navigate('Note', momentOf(mention))}
     />
   );
 }

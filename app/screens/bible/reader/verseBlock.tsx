@@ -57,6 +57,7 @@ export function VerseBlock({ row, size, selected, pointedOut, onTap, onHold }: P
         style={[
           styles.verse,
           pointedOut && styles.pointedOut,
+          selected && styles.selected,
           color && { backgroundColor: HIGHLIGHTS[color].wash },
         ]}
       >
@@ -87,5 +88,6 @@ const useSheet = themedSheet((palette) => ({
     borderLeftColor: 'transparent',
   },
   pointedOut: { borderLeftColor: palette.accent, backgroundColor: palette.card },
+  selected: { backgroundColor: palette.card },
   number: { textAlign: 'right' },
 }));

@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Text } from '../../components/text';
+import { Touchable } from '../../components/touchable';
+import { SPACE } from '../../constants/layout';
+
+interface Props extends Pick<ComponentProps<typeof Touchable>, 'role' | 'aria-checked'> {
+  caption: string;
+  /** What a screen reader calls it, where the caption alone would not do. */
+  label?: string;
+  onPress: () => void;
+  /** The picture above the caption. */
+  children: ReactNode;
+}
+
+const CAPTION_WIDTH = 60;
+
+export function CaptionedButton({
+  caption,
+  label = caption,
+  onPress,
+  children,
+  ...rest
+}: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable {...rest} label={label} onPress={() => onPress()} style={styles.button}>
+      {children}
+      <Text variant="meta" tone="hint" centered style={{ maxWidth: CAPTION_WIDTH * fontScale }}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center', gap: SPACE.xs } });
