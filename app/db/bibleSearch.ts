@@ -1,10 +1,9 @@
-import { between, desc, inArray, type SQL, sql } from 'drizzle-orm';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { type SQL, sql } from 'drizzle-orm';
 import { BOOK_CODES, type BookCode, booksOf, isBookCode, type Testament } from '../../core/scripture/books';
 import type { PassageRef } from '../../core/scripture/passageRef';
 import { otherTranslation, type Translation, TRANSLATIONS } from '../../core/scripture/translations';
 import { refAtPlace, versePlace } from '../../core/scripture/verse';
-import { type BibleQuery, planBibleQuery } from '../../core/search/bibleQuery';
+import { type BibleQuery, planBibleQuery, type Vocabulary } from '../../core/search/bibleQuery';
 import { parseSearchTerms } from '../../core/search/searchTerms';
 import { MATCH_END, MATCH_START, matchedWordCount } from '../../core/search/snippet';
 import type { Db } from './db';
@@ -13,11 +12,13 @@ const PAGE_SIZE = 20;
 const MOST_COMPLETIONS = 16;
 const SNIPPET_WORDS = 48;
 
-const searchWords = sqliteTable('search_words', {
-  word: text().primaryKey(),
-  forms: text({ mode: 'json' }).$type<string[]>().notNull(),
-  verseCount: integer().notNull(),
-});
+/** One for each column of the index, which are in the order of `TRANSLATIONS`. */
+const SNIPPETS = sql.raw(
+  TRANSLATIONS.map(
+    (_, column) =>
+      `snippet(verse_search, ${column}, '${MATCH_START}', '${MATCH_END}', '…', ${SNIPPET_WORDS})`,
+  ).join(', '),
+);
 
 export type SearchScope = 'all' | Testament | BookCode;
 
@@ -52,25 +53,29 @@ export interface HitPage {
 
 export const FIRST_PAGE: SearchCursor = { tier: 0, offset: 0 };
 
+async function lookUp(db: Db, condition: SQL): Promise<Vocabulary['known']> {
+  const rows = await db.values<[string, string, number]>(
+    sql`SELECT word, forms, verse_count FROM search_words WHERE ${condition}`,
+  );
+  return new Map(rows.map(([word, forms, verseCount]) => [word, { forms: JSON.parse(forms), verseCount }]));
+}
+
 async function plan(db: Db, typed: string): Promise<BibleQuery | null> {
   const terms = parseSearchTerms(typed);
   const words = terms.flatMap((term) => term.words);
   const last = words.at(-1);
   if (last === undefined) return null;
 
-  const whole = await db.select().from(searchWords).where(inArray(searchWords.word, words));
-  const halfTyped = terms.at(-1)!.unfinished && !whole.some(({ word }) => word === last);
-  const completions = halfTyped
-    ? await db
-        .select()
-        .from(searchWords)
-        .where(between(searchWords.word, last, `${last}~`))
-        .orderBy(desc(searchWords.verseCount))
-        .limit(MOST_COMPLETIONS)
-    : [];
+  const known = await lookUp(db, sql`word IN ${words}`);
+  if (known.has(last) || !terms.at(-1)!.unfinished) return planBibleQuery(terms, { known, completions: [] });
+
+  const completed = await lookUp(
+    db,
+    sql`word BETWEEN ${last} AND ${`${last}~`} ORDER BY verse_count DESC LIMIT ${MOST_COMPLETIONS}`,
+  );
   return planBibleQuery(terms, {
-    known: new Map([...whole, ...completions].map((entry) => [entry.word, entry])),
-    completions: completions.map(({ word }) => word),
+    known: new Map([...known, ...completed]),
+    completions: [...completed.keys()],
   });
 }
 
@@ -81,9 +86,6 @@ function matching(expression: string, scope: SearchScope): SQL {
     AND rowid BETWEEN CAST(${first} AS INTEGER) AND CAST(${last} AS INTEGER)`;
 }
 
-const snippetOf = (translation: Translation): SQL =>
-  sql`snippet(verse_search, ${TRANSLATIONS.indexOf(translation)}, ${MATCH_START}, ${MATCH_END}, '…', ${SNIPPET_WORDS})`;
-
 async function readHits(
   db: Db,
   { translation: open, scope }: BibleSearch,
@@ -91,7 +93,7 @@ async function readHits(
   slice: { expression: string; ranked: boolean; offset: number; limit: number },
 ): Promise<VerseHit[]> {
   const rows = await db.values<[number, string | null, string | null]>(sql`
-    SELECT rowid, ${snippetOf('WEB')}, ${snippetOf('KJV')} ${matching(slice.expression, scope)}
+    SELECT rowid, ${SNIPPETS} ${matching(slice.expression, scope)}
     ORDER BY ${slice.ranked ? sql`rank` : sql`rowid`} LIMIT ${slice.limit} OFFSET ${slice.offset}`);
   const other = otherTranslation(open);
   return rows.map(([place, web, kjv]) => {

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { seedBrowser } from '../../dev/scripts/seedBrowser';
 import { makeTone } from '../support/audio';
 import { addSermonNote, FULL_RESULT } from '../support/sermonNote';
@@ -158,21 +159,11 @@ test('the reader opens at any verse, crosses books, explains gaps and keeps its 
   await expect(verse(page, 38)).toBeInViewport({ ratio: 0.98 });
 });
 
-test('a verse plays the moment it was preached, and the map leads to the sermon', async ({
-  page,
-}, testInfo) => {
+test('a verse plays the moment it was preached, and the map leads to the sermon', async ({ page }) => {
   await seedBrowser(page, async (seed) => {
-    const audioUri = await seed.media.save(
-      'audio',
-      makeTone(testInfo.outputPath('sermon.wav'), 240, ['-ar', '8000']),
-    );
-    await addSermonNote(seed, {
-      audioUri,
-      durationSec: 240,
-      userText: '',
-      paragraphTimes: [],
-      result: FULL_RESULT,
-    });
+    const fields = { durationSec: 240, userText: '', paragraphTimes: [], result: FULL_RESULT };
+    const { audioUri, durationSec } = await addSermonNote(seed, fields);
+    makeTone(fileURLToPath(await seed.files.urlOf(audioUri)), durationSec, ['-ar', '8000']);
   });
   await openBible(page);
 
