@@ -33,10 +33,15 @@ export async function changeCard(db: Db, id: string, changes: Partial<Flashcard>
   await db.update(flashcards).set(changes).where(eq(flashcards.id, id));
 }
 
+/** Puts the card back if a new result removed it while it was being edited. */
 export async function rewriteCard(db: Db, card: Flashcard, text: CardText): Promise<void> {
-  const { id, front, back, generated, original } = card;
+  const { front, back, generated, original } = card;
   if (text.front === front && text.back === back) return;
-  await changeCard(db, id, { ...text, original: generated ? (original ?? { front, back }) : null });
+  const set = { ...text, original: generated ? (original ?? { front, back }) : null };
+  await db
+    .insert(flashcards)
+    .values({ ...card, ...set })
+    .onConflictDoUpdate({ target: flashcards.id, set });
 }
 
 export function saveCardProgress(db: Db, id: string, progress: CardProgress): Promise<void> {

@@ -12,6 +12,6 @@ export function useReminderOpening(navigation: NavigationContainerRef<Routes> | 
   useEffect(() => {
     if (!tapped || !navigation) return;
     reminder.markOpened();
-    navigation.navigate('Reflection');
+    navigation.navigate('Reflection', undefined, { pop: true });
   }, [tapped, navigation, reminder]);
 }

@@ -13,9 +13,9 @@ export interface Autosave {
 }
 
 /** Text that is saved as it is typed, on leaving the app and on leaving the screen. `save` is taken once. */
-export function useAutosave(initial: string, save: (text: string) => Promise<void>): Autosave {
+export function useAutosave(stored: string, save: (text: string) => Promise<void>): Autosave {
   const { device, notices } = useServices();
-  const [text, setText] = useState(initial);
+  const [typed, setTyped] = useState<string>();
   const [state, setState] = useState<Autosave['state']>('untouched');
   const [saver] = useState(() =>
     createSaver(save, setState, (error) => notices.showFailure(error, 'What you typed couldn’t be saved.')),
@@ -30,10 +30,10 @@ export function useAutosave(initial: string, save: (text: string) => Promise<voi
   }, [device, saver]);
 
   function change(next: string): void {
-    setText(next);
+    setTyped(next);
     saver.change(next);
   }
-  return { text, state, change, flush: saver.flush };
+  return { text: typed ?? stored, state, change, flush: saver.flush };
 }
 
 function createSaver(

@@ -2,32 +2,17 @@ import { addMonths } from 'date-fns/addMonths';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Calendar } from 'react-native-calendars';
 import { localDateOf } from '../../../core/localDate';
 import { IconButton } from '../../components/button';
 import { Card } from '../../components/card';
+import { MonthGrid } from '../../components/monthGrid';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
 import { CalendarDay, type CalendarDays, CalendarDaysContext } from './calendarDay';
 import { monthName } from './dateNames';
 
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-
 export const monthOf = (date: string): string => date.slice(0, 'YYYY-MM'.length);
-
-function Weekdays(): ReactElement {
-  return (
-    <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS.map((name) => (
-        <Text key={name} variant="meta" tone="hint" centered maxFontSizeMultiplier={1.2} style={layout.fill}>
-          {name}
-        </Text>
-      ))}
-    </View>
-  );
-}
 
 interface Props extends CalendarDays {
   /** YYYY-MM. */
@@ -52,13 +37,7 @@ export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
         />
       </View>
       <CalendarDaysContext value={days}>
-        <Calendar
-          initialDate={`${month}-01`}
-          hideExtraDays
-          customHeader={Weekdays}
-          dayComponent={CalendarDay}
-          theme={CALENDAR_THEME}
-        />
+        <MonthGrid month={month} dayComponent={CalendarDay} />
       </CalendarDaysContext>
       <Text variant="meta" tone="hint" centered style={layout.gutter}>
         {days.days.length > 0
@@ -72,5 +51,4 @@ export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 2, paddingTop: SPACE.sm },
   header: { paddingHorizontal: SPACE.xs },
-  weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
 });

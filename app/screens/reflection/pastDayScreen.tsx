@@ -41,8 +41,7 @@ function WholeDay({ day }: { day: ReflectionDay }): ReactElement {
 
 export function PastDayScreen({ route }: ScreenProps<'PastDay'>): ReactElement {
   const { date } = route.params;
-  // Never from the cache: the journal field starts from the first text that it is given.
-  const query = useLibraryQuery(['reflectionDay', date], (db) => findReflectionDay(db, date), { gcTime: 0 });
+  const query = useLibraryQuery(['reflectionDay', date], (db) => findReflectionDay(db, date));
   return (
     <Page title={dayName(date)}>
       <Loaded query={query}>

@@ -143,6 +143,14 @@ describe('processing a note again', () => {
       expect(await listCards(db, 'sermon')).toMatchObject([card('Mended'), card('Mine')]);
     }
   });
+
+  test('an edit under way when the result arrives is still saved', async () => {
+    await generate([card('Clumsy')]);
+    const [inEditor] = await listCards(db, 'sermon');
+    await generate([]);
+    await rewriteCard(db, inEditor, card('Mended'));
+    expect(await listCards(db, 'sermon')).toMatchObject([card('Mended')]);
+  });
 });
 
 describe('a card from a verse', () => {
