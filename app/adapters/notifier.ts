@@ -32,8 +32,9 @@ export const createNotifier = (): Notifier => ({
   isAllowed: async () => isGranted(await getPermissionsAsync()),
   async askPermission() {
     await createChannel();
-    return (await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true }, android: {} }))
-      .granted;
+    return isGranted(
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true }, android: {} }),
+    );
   },
   async scheduleDaily({ hour, minute }, message) {
     await createChannel();

@@ -4,7 +4,7 @@ import type { DateData } from 'react-native-calendars';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { RADIUS, TARGET } from '../../constants/layout';
+import { RADIUS, SPACE, TARGET } from '../../constants/layout';
 import type { ReflectionDay } from '../../db/schema';
 import { themedSheet } from '../../styles';
 import { dayName } from './dateNames';
@@ -62,7 +62,14 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement {
 const useSheet = themedSheet((palette) => ({
   // Seven full targets do not fit across the narrowest phones.
   cell: { alignSelf: 'stretch', minWidth: 0, minHeight: TARGET, padding: 2 },
-  face: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.field },
+  face: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: SPACE.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
   completed: { backgroundColor: palette.done },
-  today: { borderWidth: 2, borderColor: palette.text },
+  today: { borderColor: palette.text },
 }));

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import type { CardText } from '../../../core/cards/card';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { RADIUS, SPACE } from '../../constants/layout';
+import type { Flashcard } from '../../db/schema';
+import { useNote } from '../../store/library';
 import { themedSheet } from '../../styles';
 
 const TURN = {
@@ -17,17 +18,20 @@ const TURN = {
 } as const;
 
 interface Props {
-  card: CardText;
+  card: Flashcard;
   /** Whether its back has been seen. If so at the start, it starts on its back. */
   revealed: boolean;
   onReveal: () => void;
 }
 
-export function FlipCard({ card: { front, back }, revealed, onReveal }: Props): ReactElement {
+const NoteTitle = ({ noteId }: { noteId: string }): string => useNote(noteId).data?.title ?? ' ';
+
+export function FlipCard({ card: { front, back, noteId }, revealed, onReveal }: Props): ReactElement {
   const styles = useSheet();
   const still = useReducedMotion();
   const [onBack, setOnBack] = useState(revealed);
   const side = onBack ? 'Back' : 'Front';
+  const origin = noteId ? <NoteTitle noteId={noteId} /> : 'Verse card';
 
   function flip(): void {
     setOnBack(!onBack);
@@ -43,7 +47,7 @@ export function FlipCard({ card: { front, back }, revealed, onReveal }: Props): 
     >
       <Animated.View key={side} style={[styles.face, onBack && styles.back, revealed && !still && TURN]}>
         <Text variant="secondary" tone="hint" centered numberOfLines={3}>
-          {onBack ? front : ' '}
+          {onBack ? front : origin}
         </Text>
         <Text variant={onBack ? 'reading' : 'serifTitle'} centered>
           {onBack ? back : front}

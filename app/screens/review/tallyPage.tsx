@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CardResult } from '../../../core/cards/card';
-import { whenDue } from '../../../core/cards/whenDue';
 import { plural } from '../../../core/plural';
 import { Button } from '../../components/button';
 import { Figure } from '../../components/figure';
@@ -18,6 +17,7 @@ import { layout } from '../../styles';
 import { type Answer, dealCards } from '../../workflows/cards/reviewRound';
 import { Page } from '../shared/page';
 import { useRouter } from '../shared/routes';
+import { describeDue } from './describeDue';
 
 interface Props {
   answers: Answer[];
@@ -32,12 +32,12 @@ export function TallyPage({ answers, missed, actions, onNextRound }: Props): Rea
   const router = useRouter();
   const settled = useSettled();
   const { today } = useLocalTime();
-  const { dueCount = 0, firstDueAt = null } = useDueSummary().data ?? {};
+  const summary = useDueSummary().data;
   const goOn = useAction(async () => onNextRound(missed.length > 0 ? missed : await dealCards(services, {})));
 
   const tally = (wanted: CardResult): number => answers.filter(({ result }) => result === wanted).length;
-  const outlook = firstDueAt === null ? undefined : `Your next card is due ${whenDue(firstDueAt, today)}.`;
-  const canGoOn = missed.length > 0 || dueCount > 0;
+  const outlook = summary && describeDue(summary, today);
+  const canGoOn = missed.length > 0 || Boolean(summary?.dueCount);
   const footer = (
     <>
       {canGoOn && (
