@@ -37,7 +37,7 @@ export interface Slice {
 
 /** By when each note was made, which no edit changes. */
 export const NEWEST_FIRST = [desc(notes.createdAt), desc(notes.id)];
-export const LIBRARY_ORDER = [desc(notes.pinned), ...NEWEST_FIRST];
+const LIBRARY_ORDER = [desc(notes.pinned), ...NEWEST_FIRST];
 
 function preachedWithin(period: Period): SQL | undefined {
   const { from, until } = periodBounds(period);

@@ -2,7 +2,7 @@ import { and, type SQL, sql } from 'drizzle-orm';
 import type { NoteQuery, Phrase } from '../../core/library/noteQuery';
 import { ftsPhrase } from '../../core/search/ftsExpression';
 import type { Db } from './db';
-import { LIBRARY_ORDER, type NoteFilter, passesFilter, type Slice } from './noteLists';
+import { type NoteFilter, passesFilter, type Slice } from './noteLists';
 import { touchesAny } from './noteReferences';
 import { NOTE_PART, ROWS_PER_KEY } from './schema';
 
@@ -52,17 +52,19 @@ export async function matchNotes(
   filter: NoteFilter,
   { limit, offset }: Slice,
 ): Promise<{ total: number; matches: NoteMatch[] }> {
+  const passes = passesFilter(filter);
+  const filtered =
+    passes && sql`WHERE key IN (SELECT key FROM notes JOIN indexed_notes ON note_id = id WHERE ${passes})`;
   const rows = await db.values<[string, number, number]>(sql`
     WITH found (key, part, scattered) AS (${sql.join(matchSources(query), sql` UNION ALL `)}),
-    ranked AS (
+    ranked AS MATERIALIZED (
       SELECT key, min(scattered * ${ROWS_PER_KEY} + part) AS place,
         coalesce(sum(part) FILTER (WHERE NOT scattered), sum(part)) AS parts
-      FROM found GROUP BY key
+      FROM found ${filtered} GROUP BY key
     )
-    SELECT id, parts, count(*) OVER ()
-    FROM ranked CROSS JOIN indexed_notes USING (key) CROSS JOIN notes ON id = note_id
-    WHERE ${passesFilter(filter) ?? sql`true`}
-    ORDER BY place, ${sql.join(LIBRARY_ORDER, sql`, `)}
+    SELECT note_id, parts, (SELECT count(*) FROM ranked)
+    FROM ranked CROSS JOIN indexed_notes USING (key)
+    ORDER BY place, precedence DESC, key DESC
     LIMIT ${limit} OFFSET ${offset}`);
   return { total: rows[0]?.[2] ?? 0, matches: rows.map(([id, parts]) => ({ id, parts })) };
 }

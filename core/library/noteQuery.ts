@@ -14,14 +14,14 @@ export interface NoteQuery {
   whole: Phrase;
   /** Each must be somewhere in a note. The longest, likely the rarest, is first. */
   terms: Phrase[];
-  /** Set when all that was typed is a letter or two, which may begin a word of a title. */
+  /** Set when all that was typed is too short a beginning, so it is sought only in titles. */
   initials: string | null;
   /** Not empty when all that was typed is a reference. */
   passages: PassageRef[];
 }
 
 /** So many words begin with these that a search for all of them would be slow and find every note. */
-const TOO_SHORT = /^[a-z]{1,2}$/;
+const TOO_SHORT = /^([a-z]{1,2}|the)$/;
 
 const isBarelyBegun = ({ words, unfinished }: SearchTerm): boolean =>
   unfinished && TOO_SHORT.test(words.join(' '));

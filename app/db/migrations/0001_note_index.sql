@@ -3,9 +3,14 @@ CREATE VIRTUAL TABLE note_search USING fts5(
   text, content = '', contentless_delete = 1, tokenize = 'unicode61 remove_diacritics 2'
 );
 
--- Each trigger marks a part of a note as stale. The bits are NOTE_PART in app/db/schema/noteIndex.ts.
+-- Triggers mark the parts of a note that are stale. The bits are NOTE_PART in app/db/schema/noteIndex.ts.
 CREATE TRIGGER note_added AFTER INSERT ON notes BEGIN
-  INSERT INTO indexed_notes (note_id, stale) VALUES (new.id, 1 | 2);
+  INSERT INTO indexed_notes (note_id, stale, precedence)
+  VALUES (new.id, 1 | 2, (new.pinned << 50) + new.created_at);
+END;
+
+CREATE TRIGGER note_reordered AFTER UPDATE OF pinned, created_at ON notes BEGIN
+  UPDATE indexed_notes SET precedence = (new.pinned << 50) + new.created_at WHERE note_id = new.id;
 END;
 
 CREATE TRIGGER note_heading_changed

@@ -20,6 +20,8 @@ export const indexedNotes = sqliteTable(
     noteId: noteIdColumn().unique(),
     /** The parts that changed since they were indexed. */
     stale: integer().notNull(),
+    /** Higher for a pinned or newer note, so that thousands of hits are ordered without reading their notes. */
+    precedence: integer().notNull(),
   },
   (table) => [
     index('indexed_notes_stale')

@@ -39,7 +39,7 @@ export function NoteList({ notes, listing, selection, empty, onEndReached, child
         data={notes}
         keyExtractor={({ id }) => id}
         renderItem={({ item: note }) => (
-          <View style={[layout.gutter, styles.item]}>
+          <View testID="listed-note" style={[layout.gutter, styles.item]}>
             <NoteCard
               note={note}
               checked={selection.ids?.includes(note.id)}
