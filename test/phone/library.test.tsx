@@ -1,0 +1,33 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { findNoteIds } from '../../app/db/noteSearch';
+import { indexStaleNotes } from '../../app/workflows/noteIndex/noteIndexer';
+import { renderApp } from '../support/renderApp';
+import { addSermon } from '../support/sermons';
+import { launchServices } from '../support/services';
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('deleting several asks first, and takes no note that a search has hidden', async () => {
+  const services = await launchServices();
+  const { db } = services.library;
+  for (const title of ['Advent hope', 'Advent joy', 'Easter']) await addSermon(db, { id: title, title });
+  await indexStaleNotes(services.library);
+  await renderApp(services);
+  await press('Library', 'tab');
+
+  await press('Select notes');
+  await press(/^Easter/, 'checkbox');
+  fireEvent.changeText(screen.getByLabelText('Search notes'), 'advent');
+  await screen.findByText(/Matching notes/);
+  expect(screen.getByText('0 selected')).toBeOnTheScreen();
+
+  await press('Select all');
+  await screen.findByText('2 selected');
+  await press('Delete');
+  await screen.findByText('Delete 2 notes?');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+
+  await screen.findByText('No notes match');
+  await waitFor(() => expect(screen.queryByText(/selected/)).toBeNull());
+  expect(await findNoteIds(db, { text: '' })).toEqual(['Easter']);
+});
