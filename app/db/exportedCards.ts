@@ -5,4 +5,4 @@ import { flashcards } from './schema';
 
 /** Those of every note, and those made from verses. */
 export const listAllCards = (db: Db): Promise<AnkiCard[]> =>
-  db.select(pick(flashcards, ['id', 'front', 'back', 'generated'])).from(flashcards);
+  db.select(pick(flashcards, ['id', 'front', 'back', 'generated'] as const)).from(flashcards);
