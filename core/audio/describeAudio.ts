@@ -1,5 +1,6 @@
-import { type IAudioMetadata, type IFormat, parseBlob } from 'music-metadata';
+import type { IAudioMetadata, IFormat } from 'music-metadata';
 import type { ByteSource } from './byteSource';
+import { isFrameStream } from './frameStream';
 import { withoutStaleMp3Summary } from './mp3Summary';
 import { isMp4 } from './readM4a';
 
@@ -18,9 +19,11 @@ export type AudioFault = 'notAudio' | 'otherFormat' | 'video' | 'incomplete';
 const READ_AHEAD_BYTES = 64 * 1024;
 
 /** As much of a Blob as music-metadata uses. A real one would hold the whole file in memory on a phone. */
-function blobOver(source: ByteSource): Blob {
-  let held: Uint8Array = new Uint8Array();
+async function blobOver(source: ByteSource): Promise<Blob> {
+  let held = await source.read(0, READ_AHEAD_BYTES);
   let heldAt = 0;
+  // Used only when the file opens with no known signature.
+  const type = isFrameStream(held) ? 'audio/mpeg' : '';
   const slice = (start: number, end: number): Pick<Blob, 'arrayBuffer'> => ({
     async arrayBuffer() {
       if (start < heldAt || end > heldAt + held.length) {
@@ -30,13 +33,15 @@ function blobOver(source: ByteSource): Blob {
       return held.slice(start - heldAt, end - heldAt).buffer;
     },
   });
-  return { size: source.size, slice } as Blob;
+  return { size: source.size, type, slice } as Blob;
 }
 
 /** Null when the content makes no sense. A failure to read says nothing about the content, and is thrown. */
 async function readMetadata(source: ByteSource): Promise<IAudioMetadata | null> {
+  // Loaded as it loads its own parsers. Under Node, a second copy would not know their errors.
+  const { parseBlob } = await import('music-metadata');
   let lastRead: Promise<Uint8Array> | undefined;
-  const blob = blobOver({
+  const blob = await blobOver({
     size: source.size,
     read: (offset, length) => (lastRead = source.read(offset, length)),
   });

@@ -5,7 +5,10 @@ import { testPorts } from '../support/ports';
 import { renderApp } from '../support/renderApp';
 import { launchServices } from '../support/services';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 async function openRecord(setUp) {
   const ports = testPorts();

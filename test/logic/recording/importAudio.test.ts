@@ -51,6 +51,7 @@ test.each([
   ],
   ['half of a downloaded mp3', 'sermon.mp3', () => half(tone('mp3')), 'mp3', 2],
   ['two mp3s joined end to end', 'sermon.mp3', () => Buffer.concat([tone('mp3'), tone('mp3')]), 'mp3', 8],
+  ['an mp3 that begins mid-frame', 'sermon.mp3', () => tone('mp3').subarray(8111), 'mp3', 3],
   ['an m4a called mp3', 'sermon.mp3', () => tone('m4a'), 'm4a', 4],
   ['a fragmented m4a', 'sermon.m4a', () => tone('m4a', ['-movflags', 'empty_moov']), 'm4a', 4],
   ['a wav a second over 120 minutes', 'sermon.wav', () => longWav(7201), 'wav', 7201],
