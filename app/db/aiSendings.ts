@@ -43,6 +43,10 @@ export async function markOffServer(db: Db, id: string): Promise<void> {
   await db.update(aiSendings).set({ onServer: false }).where(eq(aiSendings.id, id));
 }
 
+export async function markAccountOffServer(db: Db, ownerUid: string): Promise<void> {
+  await db.update(aiSendings).set({ onServer: false }).where(eq(aiSendings.ownerUid, ownerUid));
+}
+
 /** The ids of an account's jobs that the server may hold. */
 export async function listOnServer(db: Db, ownerUid: string, only?: SQL): Promise<string[]> {
   const rows = await db

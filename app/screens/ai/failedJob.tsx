@@ -20,14 +20,17 @@ export function FailedJob({ note, job }: { note: Note; job: AiJob | null }): Rea
   return (
     <Banner kind="problem" message={note.errorMessage ?? 'This note couldn’t be processed.'}>
       <Button kind="text" tone="text" label="Dismiss" onPress={dismiss.run} />
-      {(repeatable?.failure === 'quota' || repeatable?.failure === 'refused') && (
+      {repeatable?.failure === 'quota' || repeatable?.failure === 'refused' ? (
         <RetryLater onChoose={(notBefore) => retry.run(repeatable, notBefore)} />
+      ) : (
+        <Button
+          kind="text"
+          label="Retry"
+          onPress={() =>
+            repeatable ? retry.run(repeatable) : router.navigate('Process', { noteId: note.id })
+          }
+        />
       )}
-      <Button
-        kind="text"
-        label="Retry"
-        onPress={() => (repeatable ? retry.run(repeatable) : router.navigate('Process', { noteId: note.id }))}
-      />
     </Banner>
   );
 }

@@ -1,6 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
 import { formatAudioTime } from '../../../core/audioTime';
+import { plural } from '../../../core/plural';
 import { formatRef } from '../../../core/scripture/passageRef';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
@@ -9,10 +10,10 @@ import { Fact } from './fact';
 import { formatRange, KIND_ICONS } from './sentContent';
 
 function wordsFor({ note, request, bytes, durationSec }: Outgoing): { title: string; detail: string } {
-  const size = prettyBytes(bytes);
-  if (request.kind === 'question') return { title: 'Your question', detail: `${size} of text` };
+  const size = request.kind === 'audio' ? prettyBytes(bytes) : plural(textOf(request).length, 'character');
+  if (request.kind === 'question') return { title: 'Your question', detail: size };
   if (request.kind === 'link')
-    return { title: 'This link', detail: `${size} of text. The service opens it for you.` };
+    return { title: 'This link', detail: `${size}. The service opens it for you.` };
   if (request.kind === 'passage')
     return { title: formatRef(request.ref), detail: `The reference and ${size} of verse text` };
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AudioRange } from '../../../core/audio/audioRange';
 import { formatAudioTime } from '../../../core/audioTime';
 import { moveEdge } from '../../../core/notes/chosenRange';
+import { leadInTo } from '../../../core/notes/timeline';
 import { IconButton } from '../../components/button';
 import { SwitchRow } from '../../components/rows';
 import { Text } from '../../components/text';
@@ -42,7 +43,10 @@ function Edge({ label, edge, range, noteId, durationSec, onChange }: EdgeProps):
         <Text variant="label" style={layout.fill}>
           {label} at {formatAudioTime(atSec)}
         </Text>
-        <HearIt noteId={noteId} citation={{ quote: '', atSec }} />
+        <HearIt
+          noteId={noteId}
+          citation={{ quote: '', atSec: edge === 'endSec' ? leadInTo(atSec) : atSec }}
+        />
       </View>
       <View style={layout.row}>
         <IconButton
@@ -85,7 +89,7 @@ export function PartChooser(props: Props): ReactElement {
       <SwitchRow
         icon="cut-outline"
         label="Send only a part"
-        detail="Leave out music or prayer requests"
+        detail="Skip music or prayer requests"
         value={range !== null}
         onChange={(on) => onChange(on ? { startSec: 0, endSec: durationSec } : null)}
       />

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { describeAmountLeft } from '../../../core/account/allowanceWords';
-import type { AudioRange } from '../../../core/audio/audioRange';
 import { AI_DISCLAIMER } from '../../../core/jobs/result';
 import { SHORTEST_PART_SEC } from '../../../core/notes/chosenRange';
 import { Banner } from '../../components/banner';
@@ -24,7 +23,7 @@ const TITLE = 'Process with AI';
 function Confirmation({ whole }: { whole: Outgoing }): ReactElement {
   const isSetUp = useAiIsSetUp();
   const standing = useStanding();
-  const [range, setRange] = useState<AudioRange | null>(null);
+  const [range, setRange] = useState(whole.lastRange);
   const { note, durationSec } = whole;
   const outgoing = narrowedTo(whole, range);
   const problem = audioLimitProblem(outgoing);

@@ -7,12 +7,13 @@ import { type MenuItem, MenuSheet } from '../../components/menuSheet';
 import { useStanding } from '../../store/account';
 import { useServices } from '../../store/services';
 
-export function RetryLater({ onChoose }: { onChoose: (notBefore: Date) => void }): ReactElement {
+export function RetryLater({ onChoose }: { onChoose: (notBefore?: Date) => void }): ReactElement {
   const { clock } = useServices();
   const renewsAt = useStanding().allowance?.renewsAt;
   const [open, setOpen] = useState(false);
 
   const items: MenuItem[] = [
+    { label: 'Now', icon: 'refresh-outline', onPress: () => onChoose() },
     { label: 'In an hour', icon: 'time-outline', onPress: () => onChoose(addHours(clock.now(), 1)) },
     { label: 'Tomorrow', icon: 'sunny-outline', onPress: () => onChoose(addDays(clock.now(), 1)) },
   ];

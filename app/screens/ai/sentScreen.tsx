@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
+import { compact } from 'es-toolkit/array';
 import prettyBytes from 'pretty-bytes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,17 +30,12 @@ function whereItStands({ onServer, sentBytes }: Sending): string {
 
 function SendingRow({ sending }: { sending: Sending }): ReactElement {
   const { kind, note, sentAt, sentBytes, processor } = sending;
-  const facts = [
-    sentAt && format(sentAt, 'PP, p'),
-    sentBytes && prettyBytes(sentBytes),
-    whereItStands(sending),
-  ];
+  const when = compact([sentAt && format(sentAt, 'PP, p'), sentBytes && prettyBytes(sentBytes)]).join(' · ');
   return (
     <View accessible style={useSheet().row}>
       <Fact icon={KIND_ICONS[kind]} title={note?.title ?? 'Deleted note'} detail={contentOf(sending)}>
         <Text variant="meta" tone="inactive">
-          {facts.filter(Boolean).join(' · ')}
-          {processor ? `\nSent to ${processor}` : ''}
+          {compact([when, processor && `Sent to ${processor}`, whereItStands(sending)]).join('\n')}
         </Text>
       </Fact>
     </View>

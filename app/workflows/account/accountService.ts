@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { noticeSchema, userSchema } from '../../../core/jobs/account';
 import { UserError } from '../../../core/userError';
+import { markAccountOffServer } from '../../db/aiSendings';
 import { isSignedOut, ServiceError, type ServiceTerms, SIGNED_OUT } from '../../ports/aiService';
 import type { Account, Credentials } from '../../ports/auth';
 import type { Context, Service } from '../context';
@@ -44,7 +45,9 @@ const parseSession = (stored: string): Session =>
     .parse(JSON.parse(stored));
 
 /** It keeps its own copy of who is signed in, so that screens know at once, offline and without loading Firebase. */
-export function createAccountService(context: Pick<Context, 'cloud' | 'storage'>): AccountService {
+export function createAccountService(
+  context: Pick<Context, 'cloud' | 'storage' | 'library'>,
+): AccountService {
   const { storage } = context;
   const store: AccountService['store'] = createStore(() => ({ ...NOBODY, restored: false as boolean }));
   const isPresent = (uid: string): boolean => store.getState().account?.uid === uid;
@@ -115,6 +118,7 @@ export function createAccountService(context: Pick<Context, 'cloud' | 'storage'>
       whileSignedIn(async (uid) => {
         await cloud().auth.deleteAccount(uid, password);
         await signOut();
+        await markAccountOffServer(context.library.db, uid);
       }),
   };
 }

@@ -4,6 +4,7 @@ import { isAudioTooLong, MAX_AUDIO_BYTES, MAX_AUDIO_MINUTES } from '../../../cor
 import { audioPartsOf } from '../../../core/notes/note';
 import type { PassageRef } from '../../../core/scripture/passageRef';
 import { UserError } from '../../../core/userError';
+import { findJobOfNote } from '../../db/aiJobs';
 import { findResultEdit } from '../../db/aiResults';
 import { readPassage, readPassageText } from '../../db/bible';
 import type { Db } from '../../db/db';
@@ -23,6 +24,8 @@ export interface Outgoing {
   durationSec: number;
   /** When the user last edited the result that this will replace. */
   editedAt: number | null;
+  /** The part chosen last time. The choice starts from it, so what was left out is not sent by oversight. */
+  lastRange: AudioRange | null;
 }
 
 type Sources = Pick<Context, 'files' | 'bundled' | 'preferences'>;
@@ -83,12 +86,14 @@ export async function describeOutgoing(sources: Sources, db: Db, noteId: string)
       audioPartsOf(note).map(({ uri }) => uri),
     ),
   );
+  const last = (await findJobOfNote(db, noteId))?.request;
   return {
     note,
     request,
     bytes: audioBytes + textBytesOf(request),
     durationSec: note.durationSec ?? 0,
     editedAt: (await findResultEdit(db, noteId))?.editedAt ?? null,
+    lastRange: last?.kind === 'audio' ? last.range : null,
   };
 }
 

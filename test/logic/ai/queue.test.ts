@@ -6,6 +6,14 @@ import { pass, QUESTION, queuePhone } from './queuePhone';
 const MINUTE = 60_000;
 const JOHN = { book: 'JHN', chapter: 11, verseStart: 35, verseEnd: 35 };
 
+async function phoneMidJob() {
+  const phone = await queuePhone();
+  phone.server.reply = PROCESSING;
+  await phone.confirm();
+  await pass();
+  return phone;
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 test.each([
@@ -136,10 +144,7 @@ describe('cancelling', () => {
   });
 
   test('a note deleted offline is cancelled after a restart, and stays listed without its words', async () => {
-    const phone = await queuePhone();
-    phone.server.reply = PROCESSING;
-    await phone.confirm();
-    await pass();
+    const phone = await phoneMidJob();
     phone.connect('none');
     await phone.deleteNote();
     await pass(MINUTE);
@@ -153,10 +158,7 @@ describe('cancelling', () => {
   });
 
   test('before a wipe the server’s copies are removed, and nothing is left running', async () => {
-    const phone = await queuePhone();
-    phone.server.reply = PROCESSING;
-    await phone.confirm();
-    await pass();
+    const phone = await phoneMidJob();
     await phone.queue.shutDown();
     await phone.queue.withdrawAll();
     expect([phone.server.jobs.size, phone.network.listeners.size, jest.getTimerCount()]).toEqual([0, 0, 0]);
@@ -165,10 +167,7 @@ describe('cancelling', () => {
 
 describe('losing the account', () => {
   test('signing out fails the job, and Retry collects the result without paying twice', async () => {
-    const phone = await queuePhone();
-    phone.server.reply = PROCESSING;
-    await phone.confirm();
-    await pass();
+    const phone = await phoneMidJob();
     await phone.account.signOut();
     await pass();
     expect(await phone.note()).toMatchObject({ status: 'failed', errorMessage: 'Sign in to continue' });
@@ -196,6 +195,14 @@ describe('losing the account', () => {
     expect((await phone.note()).errorMessage).toBe('Sign in to continue');
     await expect(phone.queue.retry(await phone.job())).rejects.toThrow('Sign in to continue');
     expect(phone.server.calls).toEqual([]);
+  });
+
+  test('deleting the account stops its job, and lists nothing as still held', async () => {
+    const phone = await phoneMidJob();
+    await phone.account.deleteAccount('password');
+    await pass();
+    expect((await phone.note()).errorMessage).toBe('Sign in to continue');
+    expect(await listSendings(phone.db)).toMatchObject([{ onServer: false }]);
   });
 
   test('a revoked session signs the phone out', async () => {

@@ -1,4 +1,5 @@
 import { listSendings } from '../../../app/db/aiSendings';
+import { describeOutgoing } from '../../../app/workflows/ai/outgoing';
 import { UPLOAD_PART_BYTES } from '../../../core/jobs/contract';
 import { audioPhone, pass } from './queuePhone';
 
@@ -95,6 +96,10 @@ test('audio past 120 minutes is refused before upload, while a part of it goes w
   const [{ parts, request }] = phone.server.charges;
   expect([Buffer.concat(parts).toString(), request.offsetSec]).toEqual(['the chosen part', 1200.01]);
   expect(await phone.files.list('tmp')).toEqual([]);
+  expect((await describeOutgoing(phone, phone.db, phone.id)).lastRange).toEqual({
+    startSec: 1200,
+    endSec: 4000,
+  });
 });
 
 test('audio that was removed while queued fails in plain words', async () => {

@@ -52,6 +52,7 @@ export function scriptedCloud() {
     auth: {
       signIn: async ({ email }) => accountOf((signedIn = email)),
       signOut: async () => void (signedIn = null),
+      deleteAccount: async () => server.jobs.clear(),
       reload: async (uid) => accountOf(uid),
     },
     ai: {
