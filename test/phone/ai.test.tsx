@@ -6,7 +6,10 @@ import { testPorts } from '../support/ports';
 import { renderApp } from '../support/renderApp';
 import { launchServices } from '../support/services';
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+async function press(name) {
+  const control = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(control));
+}
 
 test('a refusal shows verbatim with "Retry later", and processing again asks before replacing edits', async () => {
   const cloud = scriptedCloud();
