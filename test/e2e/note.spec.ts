@@ -148,3 +148,21 @@ test('a written note keeps its last keystroke and its photos, and vanishes if le
   await expect(shown(page, 'That picture couldn’t be read')).toBeVisible();
   await expect(button(page, 'Photo 1 of 1')).toBeHidden();
 });
+
+test('a long note folds while recording, and is whole after Stop', async ({ page }) => {
+  const notes = Array.from({ length: 170 }, (_, point) => `Point ${point} is worth keeping\n`).join('');
+  await openApp(page);
+  await button(page, 'Record a sermon').click();
+  await button(page, 'Start recording').click();
+  await field(page, 'Your notes').fill(notes);
+  await button(page, 'Show earlier notes').click();
+  await expect(field(page, 'Your notes')).toHaveValue(notes);
+
+  await field(page, 'Your notes').press('Control+End');
+  await page.keyboard.type('Last\nAmen');
+  await expect(field(page, 'Your notes')).not.toHaveValue(/Point 0 /);
+  await expect(shown(page, /^0:(0[2-9]|[1-5]\d)$/).first()).toBeVisible();
+  await button(page, 'Stop').click();
+  await button(page, 'Edit notes').click();
+  await expect(field(page, 'Your notes')).toHaveValue(`${notes}Last\nAmen`);
+});

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { Button } from '../../components/button';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { TYPE } from '../../constants/type';
 import type { Note } from '../../db/schema';
@@ -13,38 +14,47 @@ interface Props extends Pick<TextInputProps, 'autoFocus' | 'onFocus'> {
   note: Note;
   /** The place in the audio, with which a new paragraph is stamped. */
   audioSec?: () => number | null;
-  /** Takes the height left and scrolls inside it. Otherwise it grows with its text, from `minHeight`. */
+  /** Takes the height left, folding away the start of a long note. Otherwise it grows with its text, from `minHeight`. */
   fill?: boolean;
   minHeight?: number;
 }
 
-function Editor({ note, audioSec, fill, minHeight = 120, autoFocus, onFocus }: Props): ReactElement {
+function Editor({ note, audioSec, fill = false, minHeight = 120, autoFocus, onFocus }: Props): ReactElement {
   const styles = useSheet();
   const palette = usePalette();
   const { drafts } = useServices();
-  const { start, settled, type } = useNoteText(note);
+  const { text, revision, settled, type, unfold } = useNoteText(note, fill);
   const [textHeight, setTextHeight] = useState(0);
-  const [caret, setCaret] = useState(autoFocus ? { start: start.text.length } : undefined);
+  const [caret, setCaret] = useState(autoFocus ? { start: text.shown.length } : undefined);
 
   return (
     <View style={fill && layout.fill}>
       <View style={[styles.paper, fill && layout.fill]}>
+        {text.earlier ? (
+          <Button
+            kind="text"
+            icon="chevron-up"
+            label="Show earlier notes"
+            onPress={unfold}
+            style={styles.earlier}
+          />
+        ) : null}
         <TextInput
-          key={start.revision}
+          key={revision}
           aria-label="Your notes"
           placeholder="What do you want to remember?"
           placeholderTextColor={palette.inactive}
           cursorColor={palette.accent}
           multiline
-          autoFocus={autoFocus && start.revision === 0}
+          autoFocus={autoFocus && revision === 0}
           selection={caret}
           onFocus={(event) => {
             setCaret(undefined);
             onFocus?.(event);
           }}
-          scrollEnabled={Boolean(fill)}
-          defaultValue={start.text}
-          onChangeText={(text) => type(text, audioSec?.() ?? null)}
+          scrollEnabled={fill}
+          value={text.shown}
+          onChangeText={(shown) => type(shown, audioSec?.() ?? null)}
           onBlur={drafts.flush}
           onContentSizeChange={
             fill ? undefined : ({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)
@@ -55,7 +65,7 @@ function Editor({ note, audioSec, fill, minHeight = 120, autoFocus, onFocus }: P
           ]}
         />
       </View>
-      <ReferenceChips noteId={note.id} text={settled} />
+      <ReferenceChips noteId={note.id} text={settled.shown} earlier={settled.earlier} />
     </View>
   );
 }
@@ -70,6 +80,7 @@ const useSheet = themedSheet((palette) => ({
     borderRadius: RADIUS.feature,
     backgroundColor: palette.card,
   },
+  earlier: { marginTop: -SPACE.md },
   input: {
     ...TYPE.body,
     padding: 0,

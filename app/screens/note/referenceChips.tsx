@@ -42,18 +42,19 @@ function usePassagesIn(text: string): PassageRef[] {
   return useMemo(() => (deferred.trim() ? findReferences(deferred).map(({ ref }) => ref) : []), [deferred]);
 }
 
-/** The passages named in the user's text and photos. The last one typed comes first, where it can be seen. */
-export const ReferenceChips = memo(function ReferenceChips({
-  noteId,
-  text,
-}: {
+interface Props {
   noteId: string;
   text: string;
-}) {
+  /** Text before it that is not being typed in, and so need not be read again. */
+  earlier?: string;
+}
+
+/** The passages named in the user's text and photos. The last one typed comes first, where it can be seen. */
+export const ReferenceChips = memo(function ReferenceChips({ noteId, text, earlier = '' }: Props) {
   const styles = useSheet();
   const inFront = useIsFocused();
   const [opened, setOpened] = useState<PassageRef | null>(null);
-  const typed = usePassagesIn(text);
+  const typed = [...usePassagesIn(earlier), ...usePassagesIn(text)];
   const photographed = usePassagesIn((usePhotos(noteId).data ?? []).map((photo) => photo.text).join('\n\n'));
   const passages = uniqBy([...photographed, ...typed].reverse(), packRef);
   if (passages.length === 0) return null;
