@@ -12,7 +12,7 @@ async function startTesseract(): Promise<Worker> {
     // Without a handler, a failed job is thrown at the page as well as rejected.
     errorHandler: console.warn,
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO });
+  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });
   return worker;
 }
 

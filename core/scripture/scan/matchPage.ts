@@ -16,7 +16,7 @@ const MOST_CHARACTERS = 8000;
 const RUN_LENGTH = 8;
 const WORDS_IN_VERSE = 22;
 const WORDS_IN_SHORT_VERSE = 11;
-const WORDS_ALIGNED = 400;
+const WORDS_ALIGNED = 800;
 const MOST_PRINTED = 4;
 
 const withoutReferences = (text: string, found: FoundReference[]): string =>
