@@ -54,7 +54,7 @@ export function Comparison({ passage, recognized = '' }: Props): ReactElement {
         ) : (
           <Side title="Bible">
             <Text variant="secondary" tone="hint">
-              The verses appear here once the reference is right.
+              Enter a book, chapter and verse to see the passage.
             </Text>
           </Side>
         )}

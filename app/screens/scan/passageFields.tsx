@@ -7,6 +7,7 @@ import { Field, FieldError } from '../../components/field';
 import { LinkRow } from '../../components/rows';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
+import { usePalette } from '../../theme';
 import { BookPicker } from '../bible/bookPicker';
 
 interface Props {
@@ -24,6 +25,7 @@ const NARROWEST_FIELD = 88;
 
 export function PassageFields({ entry, problem, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
+  const { danger } = usePalette();
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.fields}>
@@ -45,6 +47,7 @@ export function PassageFields({ entry, problem, onChange }: Props): ReactElement
               inputMode="numeric"
               maxLength={3}
               selectTextOnFocus
+              {...(problem?.field === name && { outlineColor: danger, activeOutlineColor: danger })}
               onChangeText={(typed) => onChange({ ...entry, [name]: typed })}
             />
           </View>

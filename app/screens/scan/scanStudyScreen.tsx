@@ -42,8 +42,8 @@ export function ScanStudyScreen({ route }: ScreenProps<'ScanStudy'>): ReactEleme
       />
       <Fact
         icon="lock-closed-outline"
-        title="Only the reference and its verses are sent"
-        detail="You’ll see exactly what goes before it does. A study needs an account."
+        title="Only the passage is sent"
+        detail="That means its reference and verse text, never a photo. A study needs an account."
       />
     </Page>
   );

@@ -10,7 +10,7 @@ const RETRACTIONS = words(
 );
 const AROUND_RETRACTION = new Set([
   ...RETRACTIONS,
-  ...words(`, . - ! ? i i'm me my bad or oh uh um well wait say to be that that's it it's is was in the`),
+  ...words(`, . - ! ? i i'm me my bad or oh well wait say to be that that's it it's is was in the`),
 ]);
 
 /** The apology may come last: "Acts 6, Acts 7 rather". */

@@ -1,7 +1,7 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 import { type BookCode, lastVerse } from '../books';
 import { type PassageRef, wholeChapter } from '../passageRef';
-import { type Cursor, words } from './cursor';
+import { type Cursor, type Words, words } from './cursor';
 import type { Mention } from './mention';
 
 /** How a chapter came up: by itself, with verses, or through a bare "verse 12". */
@@ -78,6 +78,10 @@ export class OpenChapters {
     this.cursor = cursor;
   }
 
+  private hears(cues: Words, from: number, to: number): boolean {
+    return this.cursor.sees(cues, from - this.cursor.at, to - this.cursor.at);
+  }
+
   note(ref: PassageRef, { from, to }: Mention, visit: Visit): void {
     const { book, chapter } = ref;
     const key = `${book} ${chapter}`;
@@ -97,8 +101,8 @@ export class OpenChapters {
     if (open.at !== to) open.visits += visit === 'verse' ? 0.5 : 1;
     open.at = to;
     open.lastVisit = visit;
-    this.cursor.at = from;
-    open.turnedTo ||= visit !== 'verse' && this.cursor.sees(TURNING, -12, to - from + 8);
+    open.turnedTo ||=
+      visit !== 'verse' && (this.hears(TURNING, from - 12, from) || this.hears(TURNING, to, to + 8));
     if (visit === 'chapter') return;
     open.verses = ref;
     if (lengthOf(ref) >= Math.max(SHORTEST_READING, lengthOf(open.reading))) open.reading = ref;
@@ -108,8 +112,7 @@ export class OpenChapters {
   choose({ from, to, spans }: Mention, book?: BookCode): { book: BookCode; chapter: number } | undefined {
     const { verse = 1, endVerse = verse, endChapter } = spans[0]!;
     const highest = endChapter || endVerse === Infinity ? verse : endVerse;
-    this.cursor.at = from;
-    const isReturn = this.cursor.sees(RETURNING, -5, to - from + 3);
+    const isReturn = this.hears(RETURNING, from - 5, from) || this.hears(RETURNING, to, to + 3);
     const rated = [...this.chapters.values()]
       .filter((open) => !book || open.book === book)
       .map((open) => {

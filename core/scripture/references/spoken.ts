@@ -8,9 +8,8 @@ import { FIRST, LAST, readVerses } from './spokenVerses';
 import { DETERMINERS, OF, PAUSE, SAYS } from './vocabulary';
 
 const BEFORE_LARGER_PART = words(`the paul's his apostle prophet st saint old new testament`);
-const BEFORE_CHAPTER = words(', . - and the uh um');
-const BEFORE_VERSES = words(', . : - ( and the in at with from starting beginning reading uh um');
-const HESITATIONS = words(', uh um');
+const BEFORE_CHAPTER = words(', . - and the');
+const BEFORE_VERSES = words(', . : - ( and the in at with from starting beginning reading');
 
 const hasVerses = (spans: Span[] | undefined): boolean => spans?.at(-1)?.verse !== undefined;
 
@@ -43,7 +42,7 @@ function readUnlabeledNumbers(cursor: Cursor, { codes, certain }: NamedBook): Sp
     return undefined;
 
   if (codes[0] === 'PSA') cursor.take('number');
-  const paused = cursor.skip(HESITATIONS, 3) > 0 || cursor.take(PAUSE);
+  const paused = cursor.take(PAUSE);
   const { spelled } = cursor.peek();
   const spans = cursor.startsLine() ? undefined : readNumbersOfBook(cursor, codes);
   const needsVerse = isDoubtful || (paused && (!certain || spelled));

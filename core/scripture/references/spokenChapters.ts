@@ -37,6 +37,7 @@ function continuesWithChapter(cursor: Cursor, books: BookCode[], chapter: number
   const next = cursor.peek(1).number ?? 0;
   if (cursor.is(';')) return exists(books, { chapter: next });
   if (cursor.is(',') && next === chapter + 1) {
+    if (!exists(books, { chapter, verse: next })) return true;
     // "Matthew 5, 6 and 7".
     const third = cursor.peek(cursor.is(BETWEEN_CHAPTERS, 3) ? 4 : 3).number;
     return cursor.is(BETWEEN_CHAPTERS, 2) && third === chapter + 2 && exists(books, { chapter: third });
@@ -49,14 +50,14 @@ function continuesWithChapter(cursor: Cursor, books: BookCode[], chapter: number
   return next > chapter && next <= chapter + NEARBY_CHAPTERS && !readsAsVerse;
 }
 
-function readChapterList(cursor: Cursor, first: number, label: string): Span[] {
+function readChapterList(cursor: Cursor, books: BookCode[], first: number, label: string): Span[] {
   const spans: Span[] = [];
   for (let next: number | undefined = first; next;) {
     const chapter: number = next;
     const style = cursor.peek(-1);
     const takeLater = (): number | undefined => {
       const later = takeNextNumber(cursor, style) ?? 0;
-      return later > chapter ? later : undefined;
+      return later > chapter && exists(books, { chapter: later }) ? later : undefined;
     };
     const endChapter = cursor.attempt(() => {
       if (!takeThrough(cursor)) return undefined;
@@ -93,7 +94,7 @@ function readFromChapter(cursor: Cursor, books: BookCode[], first: number, label
   }
   if (label === 'chapters' || continuesWithChapter(cursor, books, chapter)) {
     const from = cursor.at;
-    const chapters = readChapterList(cursor, chapter, label);
+    const chapters = readChapterList(cursor, books, chapter, label);
     if (cursor.at > from) return chapters;
   }
   const verse = cursor.attempt(() => takeUnlabeledVerse(cursor));

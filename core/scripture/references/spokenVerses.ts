@@ -9,7 +9,9 @@ export const LAST = words('last final closing');
 const BEFORE_THROUGH = words(`, and we'll i'll we read reading continuing all the way right on down up over`);
 const THROUGH_PHRASES = [
   [words('end ending finishing concluding stopping'), words('at with in')],
-  [words('go going'), 'through'],
+  ['go', 'through'],
+  ['going', THROUGH],
+  ['going', 'down', 'to'],
   ['as', 'far', 'as'],
 ];
 export const TOP = words('top beginning start');
@@ -71,7 +73,7 @@ function readListItem(cursor: Cursor, previous: Span): Span | undefined {
   const labeled = isLinked && cursor.take(VERSE);
   const verse = labeled ? takeLabeledNumber(cursor) : takeNextNumber(cursor, style);
   const step = (verse ?? 0) - (previous.endVerse ?? previous.verse ?? 0);
-  if (!verse || !(labeled || (step >= 0 && (isLinked || step <= 1)))) return undefined;
+  if (!verse || !(labeled || (step >= 0 && (isLinked || (step <= 1 && !style.spelled))))) return undefined;
   return withRange(cursor, { chapter: previous.endChapter ?? previous.chapter, verse });
 }
 

@@ -42,6 +42,8 @@ const SPELLED = new RegExp(
 const TOKEN =
   /[a-z\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?|\d{1,3}(?:,\d{3})+(?!\d)|(?![12]th)\d+(?:st|nd|rd|th)\b|\d+|[.,;:!?&()%$/-]/g;
 
+const HESITATION = /,? (?:uh|um|uhm|erm)\b,?/g;
+
 /** Lower case and plain punctuation, with every character where it was. */
 export const plainText = (text: string): string =>
   text
@@ -58,7 +60,7 @@ function spelledNumber(phrase: string, start: number): Token {
 }
 
 export function tokenize(text: string): Token[] {
-  const plain = plainText(text);
+  const plain = plainText(text).replace(HESITATION, (sound) => ' '.repeat(sound.length));
   const tokens: Token[] = [];
   TOKEN.lastIndex = 0;
   for (let match = TOKEN.exec(plain); match; match = TOKEN.exec(plain)) {
