@@ -27,7 +27,7 @@ export function scanIndexIn(db: Db): ScanIndex {
     const verses = await db
       .select()
       .from(scanVerses)
-      .where(inArray(scanVerses.place, listOf(places.map(String))));
+      .where(inArray(scanVerses.place, listOf(places)));
     return verses.map(({ number }) => number);
   }
 
@@ -42,7 +42,7 @@ export function scanIndexIn(db: Db): ScanIndex {
       db
         .select()
         .from(scanVerses)
-        .where(inArray(scanVerses.number, listOf(numbers.map(String))))
+        .where(inArray(scanVerses.number, listOf(numbers)))
         .orderBy(scanVerses.number),
     async findRun(words) {
       const places = await db.values<[number]>(

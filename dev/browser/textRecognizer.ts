@@ -1,6 +1,9 @@
 import { createWorker, OEM, PSM, type Worker } from 'tesseract.js';
 import type { TextRecognizer } from '../../app/ports/textRecognizer';
 
+/** The default threshold is one for the whole photo, which loses text in a shadow. */
+const SAUVOLA = '2';
+
 /** Every path is set, since Tesseract's defaults are a CDN. */
 async function startTesseract(): Promise<Worker> {
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
@@ -12,7 +15,11 @@ async function startTesseract(): Promise<Worker> {
     // Without a handler, a failed job is thrown at the page as well as rejected.
     errorHandler: console.warn,
   });
-  await worker.setParameters({ tessedit_pageseg_mode: PSM.AUTO, debug_file: '/dev/null' });
+  await worker.setParameters({
+    tessedit_pageseg_mode: PSM.AUTO,
+    thresholding_method: SAUVOLA,
+    debug_file: '/dev/null',
+  });
   return worker;
 }
 

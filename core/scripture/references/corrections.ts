@@ -13,7 +13,7 @@ const AROUND_RETRACTION = new Set([
   ...words(`, . - ! ? i i'm me my bad or oh well wait say to be that that's it it's is was in the`),
 ]);
 
-/** The apology may come last: "Acts 6, Acts 7 rather". */
+/** The apology may come last: "Daniel 5, Daniel 6 rather". */
 const AFTERTHOUGHTS = [['rather'], ['sorry'], [words('pardon excuse forgive'), 'me'], ['i', 'should', 'say']];
 
 /** A number alone replaces the last that was said: "verse 12, sorry, 13". */

@@ -44,7 +44,13 @@ function misheardAt(cursor: Cursor, announced: boolean): BookCode[] | undefined 
   const beforeNumbers = cursor.is('chapter', 1)
     ? cursor.peek(2).number !== undefined
     : cursor.peek(1).number !== undefined && hasVerse;
-  const standsOut = announced || cursor.is(LEAD_INS, -1) || cursor.isCapitalized() || word.length >= 8;
+  const standsOut =
+    announced ||
+    cursor.is(LEAD_INS, -1) ||
+    cursor.is(PAUSE, -1) ||
+    cursor.startsLine() ||
+    cursor.isCapitalized() ||
+    word.length >= 8;
   return beforeNumbers && standsOut ? booksSoundingLike(word) : undefined;
 }
 

@@ -25,18 +25,8 @@ export function readUnlabeled(cursor: Cursor, previous: Mention | undefined): Ci
     const pair = takeChapterAndVerse(cursor);
     return pair && { spans: readVerseList(cursor, pair) };
   }
-  if (cursor.at - previous.to > CLOSE_BY) return undefined;
-
-  const { book, spans } = previous;
-  if (spans.length === 0) {
-    const chapter =
-      book?.codes[0] === 'PSA' &&
-      cursor.is('number', -1) &&
-      cursor.is('.', -2) &&
-      !cursor.peek().spelled &&
-      takeBareNumber(cursor);
-    return chapter ? { book, spans: [{ chapter }] } : undefined;
-  }
+  const { spans, to } = previous;
+  if (spans.length === 0 || cursor.at - to > CLOSE_BY) return undefined;
   const verse = announcesVerses(cursor, spans.at(-1)!.verse === undefined) && takeBareNumber(cursor);
   return verse ? { spans: readVerseList(cursor, { verse }) } : undefined;
 }

@@ -79,7 +79,7 @@ test.each([
   'point number 4',
   'Mark said 3 things',
   'the time is 5:30',
-  'Mark 10:30 am rehearsal',
+  'lunch with Luke 12:30 pm',
   'he asked Peter three times',
   'John, one of the elders',
   'she held the job 12 years',
