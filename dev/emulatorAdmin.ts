@@ -7,6 +7,7 @@ const hostOf = ({ host, port }: { host: string; port: number }): string => `${ho
 export const HUB_URL = `http://${hostOf(EMULATORS.hub)}`;
 export const AUTH_URL = `http://${hostOf(EMULATORS.auth)}`;
 export const FUNCTIONS_URL = `http://${hostOf(EMULATORS.functions)}/${PROJECT_ID}/us-central1`;
+export const DOCUMENTS_URL = `http://${hostOf(EMULATORS.firestore)}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 
 /** Keeps Google's auth library from looking for a cloud metadata server. */
 export const NO_METADATA_SERVER = {

@@ -30,6 +30,8 @@ export class JobClient {
     const response = await this.send(`${FUNCTIONS_URL}/${name}`, {
       method: 'POST',
       headers: {
+        // The emulator may close an idle connection just as it is used again.
+        Connection: 'close',
         Authorization: `Bearer ${this.token}`,
         'Content-Type': isBytes ? 'application/octet-stream' : 'application/json',
       },
@@ -92,7 +94,7 @@ export async function signUpClient({
     `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=none`,
     {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
+      headers: { Connection: 'close', 'Content-Type': 'application/json' },
       body: JSON.stringify({ email, password, returnSecureToken: true }),
     },
   );

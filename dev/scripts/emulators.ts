@@ -7,13 +7,22 @@ import { FUNCTIONS_URL, HUB_URL, NO_METADATA_SERVER } from '../emulatorAdmin';
 
 export const EMULATOR_LOG = '.cache/emulators.log';
 
-const START =
-  `emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`.split(
-    ' ',
-  );
+const START = `firebase emulators:start --config firebase.dev.json --project ${PROJECT_ID} --only auth,firestore,functions`;
+
+/** Stops the CLI when its input closes, which happens even if this process is killed outright. */
+const UNTIL_INPUT_CLOSES = 'exec 3<&0; (read -r _ <&3; kill $$) &';
+
+const CLI_ENVIRONMENT = {
+  ...NO_METADATA_SERVER,
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The CLI asks npm for newer versions, which takes over a minute where there is no network.
+  NO_UPDATE_NOTIFIER: '1',
+  npm_config_offline: 'true',
+};
+
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
-/** The CLI waits for running functions before it stops, and a transcription can take minutes. */
+/** How long the CLI has to stop by itself. */
 const PATIENCE_MS = 10_000;
 
 export interface Emulators {
@@ -36,17 +45,11 @@ export async function startEmulators(settings: Record<string, string> = {}): Pro
   mkdirSync('.cache', { recursive: true });
 
   const output = openSync(EMULATOR_LOG, 'w');
-  const cli = spawn('firebase', START, {
-    env: {
-      ...process.env,
-      ...settings,
-      ...NO_METADATA_SERVER,
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      NO_UPDATE_NOTIFIER: '1',
-    },
+  const cli = spawn('sh', ['-c', `${UNTIL_INPUT_CLOSES} exec ${START} </dev/null`], {
+    env: { ...process.env, ...settings, ...CLI_ENVIRONMENT },
     // In a process group of its own, the CLI gets one signal. A second would make it leave Java running.
     detached: true,
-    stdio: ['ignore', output, output],
+    stdio: ['pipe', output, output],
   });
 
   let hasExited = false;
@@ -57,7 +60,7 @@ export async function startEmulators(settings: Record<string, string> = {}): Pro
   const killAll = (): void => processes.forEach((pid) => attempt(() => process.kill(pid, 'SIGKILL')));
 
   const stop = once(async (): Promise<void> => {
-    cli.kill('SIGINT');
+    cli.stdin?.destroy();
     await Promise.race([exit, setTimeout(PATIENCE_MS, null, { ref: false })]);
     killAll();
     await exit;

@@ -3,7 +3,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { user } from 'firebase-functions/v1/auth';
 import type { EventHandlerOptions } from 'firebase-functions/v2';
 import { onDocumentCreated, onDocumentDeleted } from 'firebase-functions/v2/firestore';
-import { onRequest } from 'firebase-functions/v2/https';
+import { type HttpsFunction, onRequest } from 'firebase-functions/v2/https';
 import { jobPath } from '../../core/jobs/contract';
 import { getJob } from './calls/getJob';
 import { type Call, handleCall } from './calls/handleCall';
@@ -14,27 +14,21 @@ import { closeAccount, openAccount } from './store/accounts';
 import type { Step } from './store/documents';
 import { discardWork } from './store/work';
 
-type FunctionName =
-  | 'uploadAudio'
-  | 'startJob'
-  | 'getJob'
-  | 'onStepCreated'
-  | 'onJobDeleted'
-  | 'onAccountCreated'
-  | 'onAccountDeleted';
+type CallName = 'uploadAudio' | 'startJob' | 'getJob';
+type TriggerName = 'onStepCreated' | 'onJobDeleted' | 'onAccountCreated' | 'onAccountDeleted';
+type Functions = Record<CallName, HttpsFunction> & Record<TriggerName, { run(...event: unknown[]): unknown }>;
+
+export const STEP_DOCUMENTS = 'work/{workId}/steps/{stepId}';
 
 /** Temporary files count as memory, so an instance runs one step, and has room for two hours of decoded audio. */
 const STEP_OPTIONS = { memory: '2GiB', concurrency: 1, timeoutSeconds: 540, retry: true } as const;
 
 /** The three calls, and the triggers that do and clear away their work. */
-export function createFunctions(
-  setup: Setup,
-  stepOptions?: EventHandlerOptions,
-): Record<FunctionName, unknown> {
+export function createFunctions(setup: Setup, stepOptions?: EventHandlerOptions): Functions {
   getFirestore(initializeApp()).settings({ ignoreUndefinedProperties: true });
 
   // A bearer token is the only credential, so a call from another origin gains nothing.
-  const serve = (call: Call): unknown =>
+  const serve = (call: Call): HttpsFunction =>
     onRequest({ cors: true, memory: '512MiB', concurrency: 16 }, handleCall(setup, call));
 
   return {
@@ -42,7 +36,7 @@ export function createFunctions(
     startJob: serve(startJob),
     getJob: serve(getJob),
     onStepCreated: onDocumentCreated(
-      { document: 'work/{workId}/steps/{stepId}', ...STEP_OPTIONS, ...stepOptions },
+      { document: STEP_DOCUMENTS, ...STEP_OPTIONS, ...stepOptions },
       async ({ data }) => {
         // Loaded here, so that the calls start without the pipeline.
         const { runStep } = await import('./pipeline/runStep');

@@ -64,7 +64,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
     writer: writer && { ...writer, contextTokens: read('WRITER_CONTEXT_TOKENS', count(4096, 4096)) },
     processor: read('PROCESSOR_NAME', words),
     privacyUrl: read('PRIVACY_URL', address),
-    parallelParts: read('PARALLEL_PARTS', count(1, 12)),
+    parallelParts: read('PARALLEL_PARTS', count(1, 16)),
     allowances: {
       unverified: amount('UNVERIFIED', 90, 10),
       free: amount('FREE', 600, 100),

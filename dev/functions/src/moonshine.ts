@@ -1,5 +1,6 @@
+/** A worker thread that transcribes one WAV file with the Moonshine speech model. */
 import { readFile } from 'node:fs/promises';
-import { setImmediate } from 'node:timers/promises';
+import { parentPort, workerData } from 'node:worker_threads';
 import { once } from 'es-toolkit';
 import tokenizer from 'llama-tokenizer-js';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
@@ -60,14 +61,12 @@ async function recognize(samples: Float32Array): Promise<string> {
   return tokens.length > 1 ? tokenizer.decode(tokens) : '';
 }
 
-export async function transcribeLocally(wav: Buffer, signal: AbortSignal): Promise<TranscriptSegment[]> {
-  const pcm = wav.subarray(WAV_HEADER_BYTES);
+async function transcribe(wav: Uint8Array): Promise<TranscriptSegment[]> {
+  const pcm = Buffer.from(wav.subarray(WAV_HEADER_BYTES));
   const samples = Float32Array.from({ length: pcm.length / 2 }, (_, at) => pcm.readInt16LE(at * 2) / 2 ** 15);
 
   const segments: TranscriptSegment[] = [];
   for (const { startSec, endSec, silent } of cutAtSilences(levelsOf(pcm), PIECE_SECONDS)) {
-    // The model never yields to timers by itself, and the step's lease is renewed by one.
-    await setImmediate(undefined, { signal });
     const piece = samples.slice(startSec * SAMPLE_RATE, endSec * SAMPLE_RATE);
     // The encoder throws on less audio than a word takes.
     if (!silent && piece.length >= SAMPLE_RATE / 4)
@@ -75,3 +74,5 @@ export async function transcribeLocally(wav: Buffer, signal: AbortSignal): Promi
   }
   return segments;
 }
+
+void transcribe(workerData).then((segments) => parentPort!.postMessage(segments));

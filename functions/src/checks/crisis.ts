@@ -13,9 +13,11 @@ const SIGNS = [
   /\b(abus|beat|hit|rap|molest|chok)(e|es|s|ed|ing|ting)? (me|my (kids?|child|children|son|daughter))\b|\bbeing abused\b/,
 ];
 
+export const soundsLikeCrisis = (question: string): boolean =>
+  SIGNS.some((sign) => sign.test(question.toLowerCase()));
+
 /** The prompt asks the model to point to human help. This does it too, whatever the model says or fails to say. */
-export function withCrisisHelp(request: StartJob, reply: string): string {
-  const isNeeded =
-    request.kind === 'question' && SIGNS.some((sign) => sign.test(request.question.toLowerCase()));
-  return isNeeded ? `${CRISIS_HELP}\n\n${reply}`.trim() : reply;
-}
+export const withCrisisHelp = (request: StartJob, reply: string): string =>
+  request.kind === 'question' && soundsLikeCrisis(request.question)
+    ? `${CRISIS_HELP}\n\n${reply}`.trim()
+    : reply;

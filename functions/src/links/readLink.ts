@@ -53,9 +53,12 @@ async function follow(
 }
 
 /** The sermon behind a link to an article, an audio file, a podcast episode or a feed. */
-export async function readLink(link: string, options: DownloadOptions): Promise<Linked> {
+export async function readLink(
+  link: string,
+  { timeLimitMs = TIME_LIMIT_MS, ...options }: DownloadOptions & { timeLimitMs?: number },
+): Promise<Linked> {
   const limit = new AbortController();
-  const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
+  const timer = setTimeout(() => limit.abort(), timeLimitMs);
   try {
     return await follow(link, { ...options, signal: AbortSignal.any([options.signal, limit.signal]) }, 1);
   } finally {

@@ -1,10 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { mapAsync } from 'es-toolkit';
 import { cutIntoParts, decode } from '../audio/ffmpeg';
 import { cutAtSilences } from '../audio/silences';
 import { expired, noSpeech } from '../failure';
 import { requireTranscriber } from '../models/models';
-import { inTransaction } from '../store/documents';
+import { inBusyTransaction } from '../store/documents';
 import { charge } from '../store/ledger';
 import { findRunningJob } from '../store/steps';
 import { readAudio, saveAudio, uploadName } from '../store/work';
@@ -12,6 +13,8 @@ import type { Prepared, StepContext, StepWork, StoredPart } from './step';
 
 /** Short parts finish sooner side by side, fit every server's limits, and keep a recognizer's loop from spreading. */
 const PART_SECONDS = { shortest: 100, longest: 140 };
+
+const WRITES_AT_ONCE = 4;
 
 type Material = { title?: string } & ({ text: string } | { audioFiles: string[] });
 
@@ -32,7 +35,7 @@ async function gather({ setup, job, folder, signal }: StepContext): Promise<Mate
 }
 
 const chargeFor = ({ setup, step }: StepContext, audioSec: number): Promise<void> =>
-  inTransaction(async (tx) => {
+  inBusyTransaction(async (tx) => {
     const job = await findRunningJob(step, tx);
     if (!job) throw expired();
     await charge(tx, setup.settings, job, audioSec);
@@ -47,15 +50,17 @@ async function prepareAudio(context: StepContext, files: string[]): Promise<Stor
   await chargeFor(context, audio.durationSec);
 
   const cutFiles = await cutIntoParts(audio, stretches, folder, signal);
-  const parts: StoredPart[] = [];
-  for (const [index, { startSec, endSec, silent }] of stretches.entries()) {
-    // Recognizers invent words for silence, so they are never given any.
-    if (silent) continue;
-    const [name, bytes] = [`part-${index}`, await readFile(cutFiles[index]!)];
-    await saveAudio(job.workId, name, bytes);
-    parts.push({ name, byteCount: bytes.length, startSec, endSec });
-  }
-  return parts;
+  // Recognizers invent words for silence, so they are never given any.
+  const sounding = [...stretches.entries()].filter(([, { silent }]) => !silent);
+  return mapAsync(
+    sounding,
+    async ([index, { startSec, endSec }]) => {
+      const [name, bytes] = [`part-${index}`, await readFile(cutFiles[index]!)];
+      await saveAudio(job.workId, name, bytes);
+      return { name, byteCount: bytes.length, startSec, endSec };
+    },
+    { concurrency: WRITES_AT_ONCE },
+  );
 }
 
 /** Gets the material, charges for it, and cuts any audio into parts. No model is called before this ends. */

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import {
   type CollectionReference,
   type DocumentData,
@@ -74,3 +75,9 @@ export const stepsOf = (workId: string): CollectionReference<Step> =>
 /** Parts that finish together all write their job, so more tries are allowed than the usual five. */
 export const inTransaction = <Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> =>
   getFirestore().runTransaction(work, { maxAttempts: 12 });
+
+/**
+ * For a transaction on what many steps write: a running job, or the day's pool.
+ * Those within one process take turns, rather than abort one another and back off.
+ */
+export const inBusyTransaction = limitAsync(inTransaction, 1);

@@ -4,7 +4,7 @@ import type { JobResult } from '../../../core/jobs/result';
 import { withCrisisHelp } from '../checks/crisis';
 import {
   daysFromNow,
-  inTransaction,
+  inBusyTransaction,
   jobDocument,
   type JobEnding,
   RESULT_DAYS,
@@ -21,7 +21,7 @@ async function endJob(
   key: JobKey,
   end: (tx: Transaction, job: RunningJob) => Promise<JobEnding>,
 ): Promise<void> {
-  await inTransaction(async (tx) => {
+  await inBusyTransaction(async (tx) => {
     const job = await findRunningJob(key, tx);
     if (!job) return;
     const ending = await end(tx, job);

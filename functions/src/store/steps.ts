@@ -2,7 +2,7 @@ import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { advance, type Batch } from '../pipeline/schedule';
 import {
   daysFromNow,
-  inTransaction,
+  inBusyTransaction,
   jobDocument,
   type RunningJob,
   type Step,
@@ -35,7 +35,7 @@ export async function findRunningJob(
 
 /** Keeps a step's output and queues what follows, unless the step was given to another run meanwhile. */
 export const finishStep = (step: Step, output: unknown, next: Batch, parallel: number): Promise<void> =>
-  inTransaction(async (tx) => {
+  inBusyTransaction(async (tx) => {
     const job = (await tx.get(stepDocument(step))).exists && (await findRunningJob(step, tx));
     if (!job) return;
 

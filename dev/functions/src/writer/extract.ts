@@ -1,21 +1,26 @@
 /** A writer with no language model. Whatever it says is taken from the source or the bundled Bible, or counted in them. */
-import { capitalize, clamp, maxBy, sortBy, uniqBy } from 'es-toolkit';
+import { capitalize, clamp, maxBy, sortBy, uniqBy, upperFirst } from 'es-toolkit';
 import { bookName, chapterCount, lastVerse, testamentOf } from '../../../../core/scripture/books';
 import { formatRef, type PassageRef, refsOverlap } from '../../../../core/scripture/passageRef';
+import { soundsLikeCrisis } from '../../../../functions/src/checks/crisis';
 import { countWords, sentencesOf, tidySpaces } from '../../../../functions/src/checks/words';
 import { type Draft, EMPTY_DRAFT } from '../../../../functions/src/models/draft';
 import type { WritingTask } from '../../../../functions/src/models/models';
 import { versesAbout } from './bible';
 import { bestThroughout, refrainsOf, scoreSentences, type Sentence, stemCounts } from './ranking';
-import { isTelling, termsOf } from './terms';
+import { termsOf } from './terms';
 
 const WORDS_PER_POINT = 40;
 const OPENS_A_PRAYER =
   /^(O |Dear |Our |Heavenly |Gracious |Almighty )*(Father|Lord|God)( God| Jesus)?, (we|I|thank|help|teach|give|forgive|make)\b/i;
+const HEADING = /^(.{3,60}?)\.?\n/;
+const SMALL_WORD = /^(a|an|and|by|for|in|of|on|the|to)$/;
 const TOO_EASY = /^(god|lord|jesus|christ)$/i;
 
 const list = new Intl.ListFormat('en-US');
 const quoted = (text: string): string => `“${text.replace(/^["“]|["”]$/g, '')}”`;
+const titleCase = (text: string): string =>
+  upperFirst(text.toLowerCase().replace(/\S+/g, (word) => (SMALL_WORD.test(word) ? word : capitalize(word))));
 const joined = (sentences: Sentence[]): string => sentences.map(({ text }) => text).join(' ');
 const distinctWords = (text: string): string[] =>
   uniqBy(termsOf(text), ({ stem }) => stem).map(({ word }) => word);
@@ -60,7 +65,8 @@ function notesOn(text: string): Draft {
   const sentences = scoreSentences(texts);
   const points = (most: number): number => clamp(Math.ceil(countWords(text) / WORDS_PER_POINT), 1, most);
 
-  const summary = bestThroughout(sentences, points(4));
+  const strongest = sortBy(bestThroughout(sentences, points(12)), [({ score }) => -score]);
+  const summary = sortBy(strongest.slice(0, points(4)), ['place']);
   const others = bestThroughout(sentences, points(6), summary);
   const takeaways = others.length > 0 ? others : summary;
   const refrains = refrainsOf(texts).slice(0, 3);
@@ -68,14 +74,11 @@ function notesOn(text: string): Draft {
 
   return {
     ...EMPTY_DRAFT,
-    title: refrains[0]?.phrase.replace(/\S+/g, (word) => (isTelling(word) ? capitalize(word) : word)) ?? '',
+    title: titleCase(HEADING.exec(text)?.[1] ?? refrains[0]?.phrase ?? ''),
     summary: joined(summary),
     takeaways: takeaways.map((sentence) => ({ quote: sentence.text, text: sentence.text })),
     insights: counted.length > 0 ? [`It keeps returning to ${list.format(counted)}.`] : [],
-    prompts: promptsFrom(
-      sentences,
-      maxBy(summary, ({ score }) => score),
-    ),
+    prompts: promptsFrom(sentences, strongest[0]),
     prayer: prayerIn(sentences),
     flashcards: clozeCards(sortBy([...summary, ...others], ['place']), stemCounts(text)),
   };
@@ -97,6 +100,9 @@ function studyOf(ref: PassageRef, text: string): Draft {
 }
 
 function answerTo(question: string): Draft {
+  // Verses that merely share a word such as "die" could do harm.
+  if (soundsLikeCrisis(question)) return EMPTY_DRAFT;
+
   const words = distinctWords(question);
   const verses = versesAbout(words, 5);
   const finding =

@@ -13,11 +13,14 @@ const TRAITS: [RegExp, number][] = [
   [/\?/, 0.2],
   [/^(he|she|they|it|this|that|these|those|his|her|their|then|there|which|or|nor)\b/i, 0.6],
   [/^(and|but|so|for|now|yet|yea|well|because)\b/i, 0.8],
-  [/^\P{Lu}|[^.!?]["”’]?$(?<![.!?]["”’])/u, 0.5],
+  [/^\P{Lu}|[^.!?"”’]$/u, 0.5],
   [/\b(I|me|my|said|asked|replied|told)\b/, 0.6],
   [/["“”()]/, 0.7],
   [/\b(is|are|must|means|cannot|never|only|always)\b/, 1.25],
 ];
+
+/** A preacher names the theme at the start. */
+const OPENING_SENTENCES = 3;
 
 const IDEAL_WORDS = { fewest: 8, most: 32 };
 
@@ -30,10 +33,12 @@ export const stemCounts = (text: string): Map<string, number> =>
 /** Scores each sentence by how much of the whole text's vocabulary it carries, and how well it stands alone. */
 export function scoreSentences(texts: string[]): Sentence[] {
   const counts = stemCounts(texts.join(' '));
+  const announced = stemCounts(texts.slice(0, OPENING_SENTENCES).join(' '));
+  const weightOf = (stem: string): number => Math.sqrt(counts.get(stem)!) * (announced.has(stem) ? 2 : 1);
   return texts.map((text, place) => {
     const stems = uniq(termsOf(text).map(({ stem }) => stem));
     const words = wordsOf(text).length;
-    const weight = sumBy(stems, (stem) => Math.log(1 + counts.get(stem)!)) / (words + 8);
+    const weight = sumBy(stems, weightOf) / (words + 8);
     const fit = Math.min(1, words / IDEAL_WORDS.fewest, IDEAL_WORDS.most / words) ** 2;
     const score = TRAITS.reduce(
       (total, [trait, factor]) => (trait.test(text) ? total * factor : total),

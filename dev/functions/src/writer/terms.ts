@@ -8,7 +8,7 @@ const COMMON_WORDS = new Set(
   men might mine more morning most much must my myself nay need never next no nor not nothing now o of off often oh okay on
   once one only onto or other others ought our ours ourselves out over own part people perhaps place put quite rather really right
   said saith same saw say saying says scripture see seem seems seen shall shalt she should since so some someone something
-  sometimes still such sure take talk teach tell than thank that the thee their theirs them themselves then there therefore these they
+  sometimes start still stop such sure take talk teach tell than thank that the thee their theirs them themselves then there therefore these they
   thine thing things think this those thou though thought three through thus thy till time times to today told too took two
   under until unto up upon us use used verse verses very want wants was way we well went were what whatever when where whether
   which while who whoever whom whose why will wilt with within without would ye yeah year years yes yet you your yours yourself
