@@ -126,7 +126,7 @@ describe('each kind of source', () => {
 
 describe('when a model fails', () => {
   test('a 429, a 500 and broken JSON are each tried again, for one charge', async () => {
-    for (const reply of [busy(429), busy(500), chatReply('{"summary": "Cut o')])
+    for (const reply of [chatReply('{"summary": "Cut o'), busy(429), busy(500)])
       models.write.mockReturnValueOnce(reply);
     expect((await user.ending(await user.start(QUESTION))).state).toBe('done');
     expect(models.write).toHaveBeenCalledTimes(4);

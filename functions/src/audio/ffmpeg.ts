@@ -90,17 +90,12 @@ export async function cutIntoParts(
 ): Promise<string[]> {
   const flac = ['-compression_level', '1', '-frame_size', `${FRAME_SAMPLES}`];
   const cuts = ['-f', 'segment', '-segment_times', stretches.map(({ endSec }) => endSec).join(',')];
-  await ffmpeg([...RAW_SAMPLES, '-i', audio.file, ...flac, ...cuts, '%d.flac'], {
-    signal,
-    cwd: folder,
-  });
+  await ffmpeg([...RAW_SAMPLES, '-i', audio.file, ...flac, ...cuts, join(folder, '%d.flac')], signal);
   return stretches.map((_, index) => join(folder, `${index}.flac`));
 }
 
 /** A part as a WAV file with the plain 44-byte header. */
 export async function readAsWav(part: string, signal: AbortSignal): Promise<Buffer> {
-  await ffmpeg(['-f', 'flac', '-i', part, '-bitexact', '-map_metadata', '-1', `${part}.wav`], {
-    signal,
-  });
+  await ffmpeg(['-f', 'flac', '-i', part, '-bitexact', '-map_metadata', '-1', `${part}.wav`], signal);
   return readFile(`${part}.wav`);
 }

@@ -30,18 +30,19 @@ export function quoteFinder(source: Source): (quote: string) => FoundQuote | nul
   const isBoundary = (letter: number): boolean =>
     letter === 0 || !WITHIN_A_WORD.test(text.slice(positions[letter - 1], positions[letter - 1]! + 3));
 
-  function findWords(wanted: string, from: number): number {
-    let at = letters.indexOf(wanted, from);
+  function findWords(wanted: string, from: number, within = Infinity): number {
+    const searched = letters.slice(0, from + within + wanted.length);
+    let at = searched.indexOf(wanted, from);
     while (at >= 0 && !(isBoundary(at) && isBoundary(at + wanted.length)))
-      at = letters.indexOf(wanted, at + 1);
+      at = searched.indexOf(wanted, at + 1);
     return at;
   }
 
   function endOfPieces(pieces: string[], start: number): number | null {
     let end = start;
     for (const piece of pieces) {
-      const at = findWords(piece, end);
-      if (at < 0 || at - end > LONGEST_OMISSION) return null;
+      const at = findWords(piece, end, LONGEST_OMISSION);
+      if (at < 0) return null;
       end = at + piece.length;
     }
     return end;

@@ -9,6 +9,7 @@ import { failJob } from './endings';
 import { LEASE_MS, queueStep, stepDocument } from './steps';
 
 export const MAX_RUNS = 5;
+const LONGEST_HOLD_MS = 520_000;
 
 const hasLapsed = (step: Step): boolean => step.leaseUntil <= Date.now();
 
@@ -22,7 +23,7 @@ export const claimStep = (step: Step): Promise<'ours' | 'taken' | 'gone'> =>
     return 'ours';
   });
 
-/** Runs the work while renewing the step's lease. The signal aborts if the step is cancelled or replaced. */
+/** Runs the work while renewing the step's lease. The signal aborts if the step is cancelled, replaced or out of time. */
 export async function holdingLease<Result>(
   step: Step,
   work: (signal: AbortSignal) => Promise<Result>,
@@ -32,11 +33,15 @@ export async function holdingLease<Result>(
     stepDocument(step)
       .update({ leaseUntil: Date.now() + LEASE_MS })
       .catch(({ code }) => code === GrpcStatus.NOT_FOUND && lost.abort());
-  const timer = setInterval(renew, LEASE_MS / 9);
+  const renewing = setInterval(renew, LEASE_MS / 9);
+  // The platform's time-out ends the request and not the process, which would go on renewing a stuck step.
+  const limit = setTimeout(() => lost.abort(), LONGEST_HOLD_MS);
+  lost.signal.addEventListener('abort', () => clearInterval(renewing));
   try {
     return await work(lost.signal);
   } finally {
-    clearInterval(timer);
+    clearInterval(renewing);
+    clearTimeout(limit);
   }
 }
 

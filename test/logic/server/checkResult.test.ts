@@ -41,6 +41,12 @@ describe('a quote', () => {
     'own doing … We are unable',
   ])('%j is not found', (quote) => expect(find(quote)).toBeUndefined());
 
+  test('cannot be stitched from distant places', () => {
+    const findInSermon = quoteFinder(sourceOfText(sermonSentences(20).join(' ')));
+    expect(findInSermon('the 4th morning … the 5th morning')).not.toBeNull();
+    expect(findInSermon('the 4th morning … the 19th morning')).toBeNull();
+  });
+
   test('late in a long line is played from just before its words', () => {
     const text = sermonSentences(4).join(' ');
     const { atSec } = quoteFinder(sourceOfTranscript([{ text, startSec: 100, endSec: 128 }]))(

@@ -113,6 +113,14 @@ describe('audio', () => {
       '<feed xmlns="http://www.w3.org/2005/Atom"><title>Sermons</title><entry><title>New</title><link rel="enclosure" type="audio/mpeg" href="/new.mp3"/></entry></feed>',
     ],
     [
+      'JSON',
+      JSON.stringify({
+        version: 'https://jsonfeed.org/version/1.1',
+        title: 'Sermons',
+        items: [{ id: '1', title: 'New', attachments: [{ url: '/new.mp3', mime_type: 'audio/mpeg' }] }],
+      }),
+    ],
+    [
       'a blog’s',
       '<rss version="2.0"><channel><title>Blog</title><item><title>New</title><link>/post</link></item></channel></rss>',
     ],
