@@ -8,7 +8,9 @@ export const modelSettingsFor = (url: string): Record<string, string> => ({
   WRITER_MODEL: 'scribe',
 });
 
-export const secondsOf = (wav: Blob): number => wav.size / 2 / SAMPLE_RATE;
+/** The length of the audio in a transcription request. The rest of the form adds a few milliseconds. */
+export const secondsIn = async (request: Request): Promise<number> =>
+  (await request.arrayBuffer()).byteLength / 2 / SAMPLE_RATE;
 
 /** The material in a chat request. */
 export const materialOf = ({ messages }: { messages: { content: string }[] }): string =>

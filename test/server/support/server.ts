@@ -6,7 +6,7 @@ import { userPath } from '../../../core/jobs/account';
 import { jobPath } from '../../../core/jobs/contract';
 import { DOCUMENTS_URL, emulatorAdmin } from '../../../dev/emulatorAdmin';
 import { serveOnLoopback } from '../../../dev/node/loopbackServer';
-import { chatReply, materialOf, secondsOf } from '../../../dev/node/modelProtocol';
+import { chatReply, materialOf, secondsIn } from '../../../dev/node/modelProtocol';
 
 export const firestore = getFirestore(emulatorAdmin());
 export const auth = getAuth(emulatorAdmin());
@@ -29,7 +29,7 @@ beforeAll(async () => {
     async (request) =>
       request.url.endsWith('/chat/completions')
         ? models.write(materialOf(await request.json()))
-        : models.hear(secondsOf((await request.formData()).get('file'))),
+        : models.hear(await secondsIn(request)),
     Number(process.env.MODEL_PORT),
   );
 });
