@@ -18,10 +18,13 @@ import { RecordingHead } from './recordingHead';
 import { RecordingStart } from './recordingStart';
 import { RecordingWarning } from './recordingWarning';
 
-/** Reads the note by itself, so that saving its text redraws nothing else. */
 function Notes({ noteId }: { noteId: string }): ReactElement {
   const { audioSec } = useServices().recording;
-  const query = useLibraryQuery(['recordedNote', noteId], (db) => findNote(db, noteId));
+  // Read once: the editor follows the text from there, and each save would otherwise fetch all of it again.
+  const query = useLibraryQuery(['recordedNote', noteId], (db) => findNote(db, noteId), {
+    gcTime: 0,
+    enabled: ({ state }) => !state.data,
+  });
   return (
     <Loaded query={query} placeholder={null}>
       {(note) => note && <NoteEditor note={note} audioSec={audioSec} fill />}
@@ -74,5 +77,11 @@ export function RecordScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
   notes: { flex: 1, minHeight: 160 },
-  photos: { flex: 1, minWidth: 96 },
+  photos: {
+    flex: 1,
+    minWidth: 96,
+    marginRight: -SPACE.gutter,
+    paddingRight: SPACE.gutter,
+    overflow: 'hidden',
+  },
 });
