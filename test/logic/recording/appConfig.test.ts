@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { EXPO_ENVIRONMENT } from '../../../dev/scripts/expoEnvironment';
 
 let infoPlist;
 let manifest;
@@ -7,7 +6,9 @@ let manifest;
 // What the config plugins would write into the native projects.
 beforeAll(() => {
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const output = execFileSync(process.execPath, command, { env: { ...process.env, ...EXPO_ENVIRONMENT } });
+  const output = execFileSync(process.execPath, command, {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
   const { ios, android } = JSON.parse(output)._internal.modResults;
   infoPlist = ios.infoPlist;
   manifest = android.manifest.manifest;
