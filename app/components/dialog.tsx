@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
@@ -10,7 +10,7 @@ interface DialogProps {
   visible: boolean;
   title: string;
   onDismiss: () => void;
-  /** Set while it holds typed text, which a stray tap outside must not lose. */
+  /** Set while it holds typed text, so that only Cancel discards it, and not a stray tap or Back. */
   holdsInput?: boolean;
   actions: ReactNode;
   children?: ReactNode;
@@ -35,7 +35,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={holdsInput ? () => Keyboard.dismiss() : onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         {!holdsInput && (
