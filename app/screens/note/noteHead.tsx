@@ -76,7 +76,11 @@ interface DetailProps {
 
 function Detail({ icon, name, value, invitation, onPress }: DetailProps): ReactElement {
   return (
-    <Touchable label={value ? `${name}: ${value}` : invitation} onPress={onPress} style={styles.detail}>
+    <Touchable
+      label={value ? `${name}: ${value}` : invitation}
+      onPress={onPress}
+      style={[styles.detail, value ? layout.shrink : styles.invitation]}
+    >
       <Icon name={icon} size="inline" tone={value ? 'accent' : 'hint'} />
       <Text variant={value ? 'smallLabel' : 'secondary'} tone={value ? 'text' : 'hint'} style={layout.shrink}>
         {value || invitation}
@@ -131,5 +135,6 @@ const styles = StyleSheet.create({
   pencil: { marginVertical: -SPACE.xs, marginRight: -SPACE.md },
   details: { flexDirection: 'row', columnGap: SPACE.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, marginTop: SPACE.xs },
-  detail: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.sm },
+  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
+  invitation: { maxWidth: '47%' },
 });

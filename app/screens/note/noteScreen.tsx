@@ -63,7 +63,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
   }
 
   const actions = correcting ? (
-    <Button kind="text" label="Done correcting" onPress={() => setCorrecting(false)} />
+    <Button kind="text" label="Done" onPress={() => setCorrecting(false)} />
   ) : (
     note && (
       <>

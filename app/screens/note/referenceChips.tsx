@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { uniqBy } from 'es-toolkit/array';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { findReferences } from '../../../core/scripture/findReferences';
 import { formatRef, packRef, type PassageRef } from '../../../core/scripture/passageRef';
@@ -36,10 +36,16 @@ function ReferenceChip({ passage, onPress }: { passage: PassageRef; onPress: () 
   );
 }
 
-/** Found once the screen has been drawn. */
+/** Found after the screen is drawn. A deferred render would not do: each tick of a meter or player starts it again. */
 function usePassagesIn(text: string): PassageRef[] {
-  const deferred = useDeferredValue(text, '');
-  return useMemo(() => (deferred.trim() ? findReferences(deferred).map(({ ref }) => ref) : []), [deferred]);
+  const [passages, setPassages] = useState<PassageRef[]>([]);
+  const isBlank = text.trim() === '';
+  useEffect(() => {
+    if (isBlank) return;
+    const timer = setTimeout(() => setPassages(findReferences(text).map(({ ref }) => ref)));
+    return () => clearTimeout(timer);
+  }, [text, isBlank]);
+  return isBlank ? [] : passages;
 }
 
 interface Props {

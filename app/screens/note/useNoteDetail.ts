@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { findAiResult } from '../../db/aiResults';
 import { listCards } from '../../db/cards';
 import type { AiResult, Note } from '../../db/schema';
+import { useJobOfNote } from '../../store/ai';
 import { useNote } from '../../store/library';
 import { useAudioMarks, usePhotos } from '../../store/noteParts';
 import { useLibraryQuery } from '../../store/queries';
@@ -19,7 +20,7 @@ export function useNoteDetail(noteId: string): DetailQuery {
   const note = useNote(noteId);
   const result = useLibraryQuery(['aiResult', noteId], (db) => findAiResult(db, noteId));
   const cards = useLibraryQuery(['hasCards', noteId], async (db) => (await listCards(db, noteId)).length > 0);
-  const all = [note, result, cards, usePhotos(noteId), useAudioMarks(noteId)];
+  const all = [note, result, cards, usePhotos(noteId), useAudioMarks(noteId), useJobOfNote(noteId)];
 
   return {
     data: all.some(({ data }) => data === undefined)
