@@ -3,7 +3,7 @@ export const SHARE_PARTS = {
   takeaways: 'Key takeaways',
   scripture: 'Scripture',
   insights: 'Insights',
-  prompts: 'Reflection prompts',
+  prompts: 'Reflection',
   prayer: 'Prayer',
   userText: 'My notes',
   photos: 'Photos',

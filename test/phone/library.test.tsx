@@ -1,11 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findNoteIds } from '../../app/db/noteSearch';
 import { indexStaleNotes } from '../../app/workflows/noteIndex/noteIndexer';
 import { renderApp } from '../support/renderApp';
 import { addSermon } from '../support/sermons';
 import { launchServices } from '../support/services';
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(label) {
+  const control = (await screen.findAllByLabelText(label)).at(-1);
+  await act(async () => fireEvent.press(control));
+}
 
 test('deleting several asks first, and takes no note that a search has hidden', async () => {
   const services = await launchServices();
@@ -13,10 +16,10 @@ test('deleting several asks first, and takes no note that a search has hidden', 
   for (const title of ['Advent hope', 'Advent joy', 'Easter']) await addSermon(db, { id: title, title });
   await indexStaleNotes(services.library);
   await renderApp(services);
-  await press('Library', 'tab');
+  await press('Library');
 
   await press('Select notes');
-  await press(/^Easter/, 'checkbox');
+  await press(/^Easter/);
   fireEvent.changeText(screen.getByLabelText('Search notes'), 'advent');
   await screen.findByText(/Matching notes/);
   expect(screen.getByText('0 selected')).toBeOnTheScreen();
@@ -25,7 +28,7 @@ test('deleting several asks first, and takes no note that a search has hidden', 
   await screen.findByText('2 selected');
   await press('Delete');
   await screen.findByText('Delete 2 notes?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await press('Delete');
 
   await screen.findByText('No notes match');
   await waitFor(() => expect(screen.queryByText(/selected/)).toBeNull());

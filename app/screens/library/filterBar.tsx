@@ -33,7 +33,6 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
         <Chip
           key={each.key}
           label={shown[each.key] ?? each.label}
-          icon={each.icon}
           selected={filter[each.key] !== undefined}
           onPress={() => setOpen(each)}
         />

@@ -17,6 +17,12 @@ import { FolderLabel } from './folderLabel';
 
 const HOLD_MS = 150;
 
+/**
+ * A drag starts later than a scroll, so a swipe still scrolls. `enabled` is the gesture handler around the scroll view,
+ * not scrolling itself: left on, it can win a quick drag and leave the row lifted for good.
+ */
+const DRAG_GESTURE = { activationDistance: 20, enabled: false };
+
 interface RowProps {
   folder: CountedFolder;
   order: CountedFolder[];
@@ -98,7 +104,7 @@ export function FolderOrderScreen({ navigation }: ScreenProps<'FolderOrder'>): R
             )}
             onDragBegin={() => device.haptic('tap')}
             onDragEnd={({ data }) => setDraft(data)}
-            activationDistance={SPACE.md}
+            {...DRAG_GESTURE}
             containerStyle={layout.fill}
             contentContainerStyle={styles.rows}
           />

@@ -68,5 +68,5 @@ export function NoteList({ notes, listing, selection, empty, onEndReached, child
 const styles = StyleSheet.create({
   header: { gap: SPACE.md, paddingBottom: SPACE.sm },
   item: { paddingBottom: SPACE.md },
-  empty: { paddingTop: SPACE.section * 2 },
+  empty: { paddingTop: SPACE.section },
 });
