@@ -53,7 +53,12 @@ function resultOf(sermon: Sermon, transcript: TranscriptSegment[]): JobResult {
 }
 
 /** Short sermons from the last few Sundays, with audio that says what their transcripts say. */
-export async function addSpokenSermons({ library: { db }, files, media, clock }: NodeLibrary): Promise<void> {
+export async function addSpokenSermons({
+  library: { db },
+  files,
+  media,
+  clock,
+}: Pick<NodeLibrary, 'library' | 'files' | 'media' | 'clock'>): Promise<void> {
   for (const [age, sermon] of sermons.entries()) {
     const sunday = set(subWeeks(previousSunday(clock.now()), age), { hours: 10, minutes: 30 });
     const transcript = speak(sermon.spoken, fileURLToPath(await files.urlOf('spoken.m4a')));
