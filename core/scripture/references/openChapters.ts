@@ -5,7 +5,7 @@ import { type Cursor, type Words, words } from './cursor';
 import type { Mention } from './mention';
 
 /** How a chapter came up: by itself, with verses, or through a bare "verse 12". */
-export type Visit = 'chapter' | 'citation' | 'verse';
+type Visit = 'chapter' | 'citation' | 'verse';
 
 interface OpenChapter {
   book: BookCode;

@@ -4,7 +4,7 @@ import { once } from 'es-toolkit/function';
 import { BOOK_CODES, type BookCode } from '../books';
 import type { Span } from './mention';
 
-export interface ParsedSpan {
+interface ParsedSpan {
   book: BookCode;
   span: Span;
   start: number;

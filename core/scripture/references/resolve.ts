@@ -5,7 +5,7 @@ import { type Mention, passagesOf, type Span } from './mention';
 import { OpenBooks } from './openBooks';
 import { OpenChapters } from './openChapters';
 
-export interface Resolved {
+interface Resolved {
   ref: PassageRef;
   mention: Mention;
   /** A chapter named by itself, with no verse and in no range. */

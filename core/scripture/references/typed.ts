@@ -44,10 +44,10 @@ function startsAnotherBook(cursor: Cursor): boolean {
 }
 
 /** Steps over one more number of a list or range. A sentence's end, a new line or a count ends the reference. */
-function takeLinkedNumber(cursor: Cursor): boolean {
+function takeLinkedNumber(cursor: Cursor, spaceLinks: boolean): boolean {
   if (cursor.is('.') && !cursor.isJoined(1)) return false;
   const isVerse = cursor.is(':') && cursor.isJoined(1);
-  cursor.skip(LINKS, 3);
+  if (cursor.skip(LINKS, 3) === 0 && !spaceLinks) return false;
   if (!isDigits(cursor) || (cursor.startsLine() && !cursor.is('-', -1))) return false;
   if (!isVerse && (countsSomething(cursor) || startsAnotherBook(cursor))) return false;
   cursor.at++;
@@ -85,7 +85,10 @@ export function readTyped(cursor: Cursor): Citation | undefined {
 
   const numbersStart = cursor.peek().start;
   cursor.at++;
-  for (let count = 1; count < MOST_NUMBERS && cursor.attempt(() => takeLinkedNumber(cursor)); count++);
+  for (let count = 1; count < MOST_NUMBERS; count++) {
+    // A space alone can only part a chapter from its verse: "rom 8 28".
+    if (!cursor.attempt(() => takeLinkedNumber(cursor, count === 1 && !hasVerse))) break;
+  }
   if (isClockTime(cursor) || (cursor.isJoined() && /^[a-z]/.test(cursor.peek().word) && !hasVerse))
     return undefined;
 

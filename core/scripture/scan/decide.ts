@@ -13,13 +13,16 @@ const SURE_OVERLAP = 0.6;
 /** Scores are log-odds. A few words of any prose reach the first somewhere in the Bible; a hymn may near the second. */
 const LEAST_SCORE = 8;
 const SURE_SCORE = 30;
+/** Leads in score: one too small to mean anything, and one that overrules a printed reference. */
+const TOSS_UP = 4;
+const CONTRADICTION = 15;
 /** A page this short is a reference and perhaps a label, with no words that could contradict it. */
 const CAPTION_WORDS = 3;
 
 const lengthOf = (ref: PassageRef): number => ref.verseEnd - ref.verseStart + 1;
 const touches = ({ refs }: Candidate, ref: PassageRef): boolean => refs.some((own) => refsOverlap(own, ref));
 const isCloseTo = (best: Candidate, rival: Candidate): boolean =>
-  best.score - rival.score < 4 + best.score * 0.08;
+  best.score - rival.score < TOSS_UP + best.score * 0.08;
 const isPlausible = ({ score, pageShare }: Candidate): boolean =>
   score >= SURE_SCORE || score * pageShare ** 2 >= LEAST_SCORE;
 const isConvincing = ({ score, overlap, pageShare }: Candidate): boolean =>
@@ -40,37 +43,38 @@ function answer(first: PassageRef[], others: PassageRef[], unsure: boolean): Pag
   return { refs, unsure: unsure || refs.length === 0 };
 }
 
+/** Between parallel passages, a running head that names the book settles it. */
+function chooseByWords(
+  candidates: [Candidate, ...Candidate[]],
+  head: PassageRef | undefined,
+): { chosen: Candidate; hasRival: boolean } {
+  const [best, ...rest] = candidates;
+  const rivals = [best, ...rest.filter((one) => isCloseTo(best, one) && !touches(one, best.refs[0]!))];
+  const headed = rivals.filter(
+    ({ refs: [read] }) => head?.book === read!.book && Math.abs(head.chapter - read!.chapter) <= 1,
+  );
+  const [chosen = best, rival] = headed.length > 0 ? headed : rivals;
+  return { chosen, hasRival: rival !== undefined };
+}
+
 /** A printed reference comes first, unless the page's words contradict it. `candidates` are best first. */
 export function decide(printed: PassageRef[], candidates: Candidate[], wordCount: number): PageMatch {
-  const [best] = candidates;
-  const plausible = candidates.filter(isPlausible);
-  const others = plausible.map(({ refs }) => refs[0]!);
+  const [best, ...rest] = candidates;
   if (!best || (wordCount <= CAPTION_WORDS && printed.length > 0)) {
     return answer(printed, [], wordCount > CAPTION_WORDS || printed.length > 1);
   }
+  const others = candidates.filter(isPlausible).map(({ refs }) => refs[0]!);
+  const trailsBy = (one: Candidate): number => (touches(one, best.refs[0]!) ? 0 : best.score - one.score);
 
-  const isUncontradicted = (one: Candidate): boolean =>
-    !isConvincing(best) ||
-    isCloseTo(best, one) ||
-    (one.score >= best.score * 0.6 && printed.some((ref) => isCaptionOf(ref, one)));
-  const cited = candidates.find((one) => printed.some((ref) => touches(one, ref)) && isUncontradicted(one));
-  if (cited && cited.score >= best.score / 3) {
+  const cited = candidates.find((one) => printed.some((ref) => touches(one, ref)));
+  if (cited && best.score - cited.score < CONTRADICTION) {
     const caption = printed.find((ref) => isCaptionOf(ref, cited));
     const agrees = cited.overlap >= SURE_OVERLAP && (cited.pageShare >= 0.5 || cited.score >= SURE_SCORE);
-    return answer(caption ? [caption] : cited.refs, others, !agrees);
+    return answer(caption ? [caption] : cited.refs, others, !agrees || trailsBy(cited) > TOSS_UP);
   }
   const yieldsToPrinted = printed.length > 0 && best.score < SURE_SCORE && !isConvincing(best);
   if (yieldsToPrinted || !isPlausible(best)) return answer(printed, others, true);
 
-  // Between parallel passages, a running head that names the book settles it.
-  const rivals = candidates.filter(
-    (one) => one === best || (isCloseTo(best, one) && !touches(one, best.refs[0]!)),
-  );
-  const headed = rivals.filter(({ refs: [read] }) =>
-    printed
-      .slice(0, 1)
-      .some(({ book, chapter }) => book === read!.book && Math.abs(chapter - read!.chapter) <= 1),
-  );
-  const [chosen = best, rival] = headed.length > 0 ? headed : rivals;
-  return answer(chosen.refs, others, rival !== undefined || !isConvincing(chosen));
+  const { chosen, hasRival } = chooseByWords([best, ...rest], printed[0]);
+  return answer(chosen.refs, others, hasRival || trailsBy(chosen) > TOSS_UP || !isConvincing(chosen));
 }

@@ -2,6 +2,8 @@ import { sumBy } from 'es-toolkit/math';
 
 /** A marker and the verse that it is about: "a 16:25 Or stocks". */
 const FOOTNOTE = /^[^\d\sA-Z(] ?\d+:\d+ +[A-Z]/;
+/** Under a heading, the other places that tell the same story: "(Mark 4:1–9; Luke 8:4–8)". */
+const PARALLELS = /^\([^()]*\d:\d[^()]*\)$/;
 const SLIVER_LINES = 4;
 const SLIVER_WIDTH = 18;
 
@@ -20,12 +22,13 @@ function withoutSlivers(lines: string[]): string[] {
   return size(kept) >= size(lines) / 3 ? kept : lines;
 }
 
-/** A recognized page without its footnotes, or what the photo caught of the column beside it. */
+/** A recognized page without its footnotes and cross-references, or what the photo caught of the column beside it. */
 export function bodyOf(text: string): string {
   const lines = text
     .split('\n')
     .map((line) => line.trim())
-    .filter(Boolean);
+    .filter(Boolean)
+    .filter((line, index, all) => !(PARALLELS.test(line) && index > 0 && index < all.length - 3));
   const footnotes = lines.findIndex((line, index) => index > lines.length / 2 && FOOTNOTE.test(line));
   return withoutSlivers(footnotes < 0 ? lines : lines.slice(0, footnotes)).join('\n');
 }

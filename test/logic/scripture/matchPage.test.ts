@@ -58,6 +58,22 @@ test('words that two passages share are unsure, unless a reference settles it', 
   expect(await match(`${saying}\nLuke 12:34`)).toMatchObject({ best: 'Luke 12:34', unsure: false });
 });
 
+test.each(['The Sower\n(Mark 4:3–8)', 'The Sower (Mark 4:3–8)'])(
+  '%j above Matthew’s telling does not make it Mark’s',
+  async (heading) => {
+    const { text } = await readPassageText(db, 'WEB', {
+      book: 'MAT',
+      chapter: 13,
+      verseStart: 3,
+      verseEnd: 8,
+    });
+    expect(await match(`${heading}\n${text.replace(/(.{40,}?) /g, '$1\n')}`)).toMatchObject({
+      best: 'Matthew 13:3–8',
+      unsure: false,
+    });
+  },
+);
+
 test('a paraphrase that shares under 0.6 of its words is unsure', async () => {
   const text = 'Philippians 4:13\nWhatever turns up, I can cope, thanks to the One powering me.';
   expect(await match(text)).toMatchObject({ best: 'Philippians 4:13', unsure: true });
