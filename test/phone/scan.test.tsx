@@ -1,5 +1,5 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createTextRecognizer } from '../../app/adapters/textRecognizer';
 import { notes } from '../../app/db/schema';
 import { CameraRefused } from '../../app/ports/photoSource';
@@ -11,7 +11,10 @@ import { launchServices } from '../support/services';
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
 
-const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+async function press(name) {
+  const control = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(control));
+}
 
 function mlKitSees(text, { framed = true } = {}) {
   const lines = typeset(text).map((line) => ({

@@ -18,6 +18,8 @@ const TOSS_UP = 4;
 const CONTRADICTION = 15;
 /** A page this short is a reference and perhaps a label, with no words that could contradict it. */
 const CAPTION_WORDS = 3;
+/** A page this short is a slide or a card, whose reference is its own and no cross-reference. */
+const QUOTE_WORDS = 60;
 
 const lengthOf = (ref: PassageRef): number => ref.verseEnd - ref.verseStart + 1;
 const touches = ({ refs }: Candidate, ref: PassageRef): boolean => refs.some((own) => refsOverlap(own, ref));
@@ -70,7 +72,9 @@ export function decide(printed: PassageRef[], candidates: Candidate[], wordCount
   if (cited && best.score - cited.score < CONTRADICTION) {
     const caption = printed.find((ref) => isCaptionOf(ref, cited));
     const agrees = cited.overlap >= SURE_OVERLAP && (cited.pageShare >= 0.5 || cited.score >= SURE_SCORE);
-    return answer(caption ? [caption] : cited.refs, others, !agrees || trailsBy(cited) > TOSS_UP);
+    const isLabeledQuote = caption !== undefined && wordCount <= QUOTE_WORDS;
+    const isDoubted = trailsBy(cited) > TOSS_UP && !isLabeledQuote;
+    return answer(caption ? [caption] : cited.refs, others, !agrees || isDoubted);
   }
   const yieldsToPrinted = printed.length > 0 && best.score < SURE_SCORE && !isConvincing(best);
   if (yieldsToPrinted || !isPlausible(best)) return answer(printed, others, true);
