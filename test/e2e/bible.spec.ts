@@ -143,10 +143,10 @@ test('the reader opens at any verse, crosses books, explains gaps and keeps its 
 
   await read(page, 'Acts 8:37');
   await expect(verse(page, 37)).toContainText('Not printed here.');
-  await expectAccessible(page);
   await button(page, 'Read in the KJV').click();
   await expect(verse(page, 37)).toContainText('If thou believest');
   await expect(verse(page, 37)).toBeInViewport();
+  await expectAccessible(page);
 
   await verse(page, 37).hover();
   await page.mouse.wheel(0, (await verse(page, 37).boundingBox()).height + 40);

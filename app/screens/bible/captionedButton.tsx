@@ -4,7 +4,7 @@ import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 
-interface Props extends Pick<ComponentProps<typeof Touchable>, 'role' | 'aria-checked'> {
+interface Props extends Pick<ComponentProps<typeof Touchable>, 'role' | 'aria-checked' | 'style'> {
   caption: string;
   /** What a screen reader calls it, where the caption alone would not do. */
   label?: string;
@@ -20,11 +20,12 @@ export function CaptionedButton({
   label = caption,
   onPress,
   children,
+  style,
   ...rest
 }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Touchable {...rest} label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable {...rest} label={label} onPress={() => onPress()} style={[styles.button, style]}>
       {children}
       <Text variant="meta" tone="hint" centered style={{ maxWidth: CAPTION_WIDTH * fontScale }}>
         {caption}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { HIGHLIGHT_COLORS, type HighlightColor } from '../../../core/scripture/highlights';
 import { Icon } from '../../components/icon';
 import { LIGHT } from '../../constants/colors';
-import { ICON_SIZE, RADIUS, SPACE } from '../../constants/layout';
+import { ICON_SIZE, RADIUS } from '../../constants/layout';
 import { HIGHLIGHTS } from '../../constants/reader';
 import { layout, themedSheet } from '../../styles';
 import { CaptionedButton } from './captionedButton';

@@ -44,7 +44,7 @@ export function FilterBar({ filter, onChange }: Props): ReactElement {
       ) : (
         <View style={layout.gutter}>
           <SearchField
-            label="Search verse notes and labels"
+            label="Search notes and labels"
             value={filter.typed}
             onChange={(typed) => onChange({ ...filter, typed })}
           />

@@ -1,6 +1,6 @@
 import { BOOK_CODES } from '../../../core/scripture/books';
 import { versePlace } from '../../../core/scripture/verse';
-import { readPackageJson, type SourceBible, tidy } from './source';
+import { readJson, type SourceBible, tidy } from './source';
 
 type Entry = ['BOOK' | 'VERSE' | 'TXT', string] | ['CHAPTER', number] | ['PARAGRAPH'];
 
@@ -23,8 +23,8 @@ function poetryLines(text: string): string[] {
 
 /** The package marks no poetry, so a verse that `web` sets as poetry is broken at its own punctuation. */
 export function readKjv(web: SourceBible): SourceBible {
-  const texts = readPackageJson<Record<string, string>>('kjv/json/verses-1769.json');
-  const entries = readPackageJson<Entry[]>('kjv/json/layout-1769.json');
+  const texts = readJson<Record<string, string>>(require.resolve('kjv/json/verses-1769.json'));
+  const entries = readJson<Entry[]>(require.resolve('kjv/json/layout-1769.json'));
   const bible: SourceBible = new Map();
   let booksBegun = 0;
   let heading: string | null = null;

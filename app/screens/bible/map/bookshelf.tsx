@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { type BookCode, booksOf, TESTAMENT_NAMES, TESTAMENTS } from '../../../../core/scripture/books';
 import { Text } from '../../../components/text';
-import { SPACE } from '../../../constants/layout';
+import { OPACITY, SPACE } from '../../../constants/layout';
 import { themedSheet } from '../../../styles';
 
 const SHORTEST_SPINE = 8;
@@ -40,6 +40,6 @@ const useSheet = themedSheet((palette) => ({
     height: TALLEST_SPINE,
     marginBottom: SPACE.xs,
   },
-  spine: { flex: 1, borderRadius: 1, backgroundColor: palette.line },
-  visited: { backgroundColor: palette.accent },
+  spine: { flex: 1, borderRadius: 1, backgroundColor: palette.outline, opacity: OPACITY.disabled },
+  visited: { backgroundColor: palette.accent, opacity: 1 },
 }));

@@ -13,12 +13,19 @@ import { TileGrid } from '../tileGrid';
 import { Bookshelf } from './bookshelf';
 import { BookTile } from './bookTile';
 
+function captionFor([leader, tied]: BookCode[]): string {
+  if (!leader)
+    return 'A book fills in when a passage from it is heard in a sermon, typed in a note, on a slide or scanned.';
+  return tied
+    ? 'The stronger the shade, the more notes.'
+    : `Your notes turn most often to ${bookName(leader)}.`;
+}
+
 function SermonMap({ counts }: { counts: Partial<Record<BookCode, number>> }): ReactElement {
   const router = useRouter();
   const notesIn = (book: BookCode): number => counts[book] ?? 0;
   const visited = BOOK_CODES.filter((book) => notesIn(book) > 0);
   const most = Math.max(1, ...visited.map(notesIn));
-  const favorite = visited.find((book) => notesIn(book) === most);
   // By the square root, so that one long series does not flatten every other book.
   const weightOf = (book: BookCode): number => Math.sqrt(notesIn(book) / most);
 
@@ -29,9 +36,7 @@ function SermonMap({ counts }: { counts: Partial<Record<BookCode, number>> }): R
           {visited.length} of {BOOK_CODES.length} books
         </Text>
         <Text variant="secondary" tone="hint">
-          {favorite
-            ? `Your notes turn most often to ${bookName(favorite)}.`
-            : 'A book fills in when a passage from it is heard in a sermon, typed in a note, on a slide or scanned.'}
+          {captionFor(visited.filter((book) => notesIn(book) === most))}
         </Text>
         <Bookshelf weightOf={weightOf} />
       </Card>

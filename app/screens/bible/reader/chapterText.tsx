@@ -20,6 +20,8 @@ interface Props {
   size: ReaderSize;
   marginalia: Marginalia;
   selection: Selection;
+  /** How much of the page the selection's sheet covers, or last covered. */
+  sheetHeight: number;
   /** The passage that the user came to see. */
   pointedOut: PassageRef | null;
   place: ReadingPlace;
@@ -27,8 +29,8 @@ interface Props {
   onReadingOn: (readingOn: boolean) => void;
 }
 
-/** About what the sheet of verse actions covers. The page ends with as much blank, so the last verse can clear it. */
-const SHEET_HEIGHT = 300;
+/** The page ends in a blank, so that its last verses can be brought up to eye level. */
+const CLOSING_BLANK = 300;
 
 /** A verse with no more than this still showing has been read. */
 const SLIVER = 24;
@@ -39,30 +41,31 @@ function extentOf(list: FlashListRef<ChapterRow>, verse: number): { top: number;
   return { top, bottom: top + height };
 }
 
-function liftAboveSheet(list: FlashListRef<ChapterRow>, verse: number): void {
+function liftAboveSheet(list: FlashListRef<ChapterRow>, verse: number, sheetHeight: number): void {
   const { top, bottom } = extentOf(list, verse);
-  const offset = Math.min(top, bottom + SHEET_HEIGHT - list.getWindowSize().height);
+  const offset = Math.min(top, bottom + sheetHeight - list.getWindowSize().height);
   if (offset > list.getAbsoluteLastScrollOffset()) list.scrollToOffset({ offset, animated: true });
 }
 
 export function ChapterText(props: Props): ReactElement {
-  const { verses, size, marginalia, selection, pointedOut, place, onReadingOn } = props;
+  const { verses, size, marginalia, selection, sheetHeight, pointedOut, place, onReadingOn } = props;
   const { translation, book, chapter } = verses[0]!;
   const rows = useMemo(() => chapterRows(verses, marginalia), [verses, marginalia]);
   const [firstVerse] = useState(place.topVerse);
   const list = useRef<FlashListRef<ChapterRow>>(null);
+  const blank = Math.max(CLOSING_BLANK, sheetHeight);
 
   const lastSelected = selection.passage?.verseEnd;
   useEffect(() => {
-    if (lastSelected && list.current) liftAboveSheet(list.current, lastSelected);
-  }, [lastSelected]);
+    if (lastSelected && list.current) liftAboveSheet(list.current, lastSelected, sheetHeight);
+  }, [lastSelected, sheetHeight]);
 
   function followScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const before = place.topVerse();
     const now =
       rows.find(({ number }) => list.current && extentOf(list.current, number).bottom > y + SLIVER)?.number ??
       before;
-    const atEnd = y + layoutMeasurement.height >= contentSize.height - SHEET_HEIGHT;
+    const atEnd = y + layoutMeasurement.height >= contentSize.height - blank;
     if (now !== before) place.moveTo(now);
     if (now !== before || atEnd) onReadingOn(!atEnd && now > before && now !== firstVerse);
   }
@@ -90,12 +93,9 @@ export function ChapterText(props: Props): ReactElement {
         </Text>
       }
       onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
-      contentContainerStyle={styles.page}
+      contentContainerStyle={{ paddingHorizontal: SPACE.md, paddingBottom: blank }}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  page: { paddingHorizontal: SPACE.md, paddingBottom: SHEET_HEIGHT },
-  credit: { paddingTop: SPACE.section },
-});
+const styles = StyleSheet.create({ credit: { paddingTop: SPACE.section } });

@@ -28,6 +28,7 @@ export function OpenChapter({ passage, resume, onGoTo }: Props): ReactElement {
   const [translation] = usePreference('translation');
   const [size] = usePreference('readerSize');
   const [readingOn, setReadingOn] = useState(false);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const inFront = useIsFocused();
 
   return (
@@ -42,6 +43,7 @@ export function OpenChapter({ passage, resume, onGoTo }: Props): ReactElement {
               size={size}
               marginalia={marginalia}
               selection={selection}
+              sheetHeight={sheetHeight}
               pointedOut={resume || isWholeChapter(passage) ? null : passage}
               place={place}
               onReadingOn={setReadingOn}
@@ -50,7 +52,12 @@ export function OpenChapter({ passage, resume, onGoTo }: Props): ReactElement {
         </Loaded>
         <PageTurners passage={passage} tuckedAway={readingOn} onGoTo={onGoTo} />
         {selection.passage && inFront && (
-          <SelectionSheet passage={selection.passage} marginalia={marginalia} onDone={selection.clear} />
+          <SelectionSheet
+            passage={selection.passage}
+            marginalia={marginalia}
+            onHeight={setSheetHeight}
+            onDone={selection.clear}
+          />
         )}
       </View>
     </GestureDetector>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colorThroughout } from '../../../../core/scripture/highlights';
 import { formatRef, packRef, type PassageRef, refsOverlap } from '../../../../core/scripture/passageRef';
 import { sermonsTouching } from '../../../../core/scripture/sermonMentions';
@@ -19,14 +19,22 @@ import { useVerseActions } from './useVerseActions';
 interface Props {
   passage: PassageRef;
   marginalia: Marginalia;
+  onHeight: (height: number) => void;
   onDone: () => void;
 }
+
+/** The grip, title and padding that a sheet adds to its content. */
+const SHEET_FRAME = 88;
+
+const WIDTH_FOR_ONE_ROW = 360;
 
 const NOTE_PREVIEW = /^(.{80}).+/u;
 
 const previewOf = (note: string): string => note.replace(/\s+/g, ' ').replace(NOTE_PREVIEW, '$1…');
 
-export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactElement {
+export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < WIDTH_FOR_ONE_ROW;
   const { paint, copy, share, makeCard } = useVerseActions(passage, onDone);
   const [draft, setDraft] = useState<MarkDraft | null>(null);
   const [comparing, setComparing] = useState(false);
@@ -48,31 +56,36 @@ export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactEle
   return (
     <>
       <Sheet visible withoutScrim title={formatRef(passage)} onDismiss={onDone}>
-        <HighlightSwatches
-          current={colorThroughout(marginalia.highlights, passage)}
-          onPick={paint}
-          onClear={marginalia.highlights.some(touches) ? () => paint(null) : undefined}
-        />
-        <View style={styles.actions}>
-          {actions.map(({ icon, ...action }) => (
-            <CaptionedButton key={icon} {...action}>
-              <Icon name={icon} size="action" />
-            </CaptionedButton>
-          ))}
-        </View>
-        {marginalia.notes.filter(touches).map((note) => (
-          <LinkRow
-            key={note.id}
-            icon="document-text-outline"
-            label={previewOf(note.text)}
-            detail={`Your note on ${formatRef(note.ref)}`}
-            onPress={() => setDraft({ kind: 'note', ...note })}
+        <View
+          style={styles.content}
+          onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + SHEET_FRAME)}
+        >
+          <HighlightSwatches
+            current={colorThroughout(marginalia.highlights, passage)}
+            onPick={paint}
+            onClear={marginalia.highlights.some(touches) ? () => paint(null) : undefined}
           />
-        ))}
-        <SermonList sermons={sermonsTouching(marginalia.mentions, passage)} shownAtFirst={2} />
-        <Text variant="meta" tone="hint">
-          Tap another verse to select a range.
-        </Text>
+          <View style={styles.actions}>
+            {actions.map(({ icon, ...action }) => (
+              <CaptionedButton key={icon} {...action} style={narrow && styles.third}>
+                <Icon name={icon} size="action" />
+              </CaptionedButton>
+            ))}
+          </View>
+          {marginalia.notes.filter(touches).map((note) => (
+            <LinkRow
+              key={note.id}
+              icon="document-text-outline"
+              label={previewOf(note.text)}
+              detail={`Your note on ${formatRef(note.ref)}`}
+              onPress={() => setDraft({ kind: 'note', ...note })}
+            />
+          ))}
+          <SermonList sermons={sermonsTouching(marginalia.mentions, passage)} shownAtFirst={2} />
+          <Text variant="meta" tone="hint">
+            Tap another verse to select a range.
+          </Text>
+        </View>
       </Sheet>
       {draft && <MarkDialog draft={draft} onSaved={onDone} onDismiss={() => setDraft(null)} />}
       <ComparisonDialog visible={comparing} passage={passage} onDismiss={() => setComparing(false)} />
@@ -81,5 +94,13 @@ export function SelectionSheet({ passage, marginalia, onDone }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', paddingTop: SPACE.sm },
+  content: { gap: SPACE.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: SPACE.xs,
+    paddingTop: SPACE.sm,
+  },
+  third: { minWidth: '33%' },
 });
