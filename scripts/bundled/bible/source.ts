@@ -16,8 +16,7 @@ export interface SourceVerse {
 /** Verses by their place, in Bible order. */
 export type SourceBible = Map<number, SourceVerse>;
 
-export const readJson = <T>(path: string): T =>
-  JSON.parse(readFileSync(path, 'utf8'));
+export const readJson = <T>(path: string): T => JSON.parse(readFileSync(path, 'utf8'));
 
 export const tidy = (text: string): string =>
   text.replace(/\s+/g, ' ').replaceAll('— ', '—').replaceAll("'", '’').trim();
