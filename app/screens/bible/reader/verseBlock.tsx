@@ -63,7 +63,7 @@ export function VerseBlock({ row, size, selected, pointedOut, onTap, onHold }: P
       >
         <Text
           variant="meta"
-          tone={selected ? 'accent' : 'hint'}
+          tone={color || selected ? 'scripture' : 'hint'}
           style={[styles.number, { minWidth: NUMBER_WIDTH * fontScale, lineHeight }]}
         >
           {number}
