@@ -16,7 +16,7 @@ const OPERATIONS = {
 const ALLOWED = {
   'users/ruth': { owner: ['get'] },
   'users/ruth/jobs/one': { owner: ['get', 'list', 'delete'] },
-  'users/ruth/other/one': {},
+  'users/ruth/locks/admission': {},
   'service/notice': { owner: ['get'], stranger: ['get'] },
   'service/other': {},
   'work/one': {},

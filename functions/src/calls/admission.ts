@@ -14,7 +14,12 @@ export async function admitJob(
   document: DocumentReference<Job>,
   fileBytes: number[],
 ): Promise<UploadingJob> {
-  const { docs } = await tx.get(document.parent.where('state', 'in', ['uploading', 'processing']));
+  // A user's admissions take turns by each writing this document. A query within the transaction would lock far more.
+  const turn = document.parent.parent!.collection('locks').doc('admission');
+  await tx.get(turn);
+  tx.set(turn, { jobId: document.id });
+
+  const { docs } = await document.parent.where('state', 'in', ['uploading', 'processing']).get();
   const open = docs.filter((job) => !hasPassed(job.get('deadline')));
   const pendingBytes = sum([...open.flatMap((job) => job.get('fileBytes')), ...fileBytes]);
   if (open.length >= MAX_OPEN_JOBS || pendingBytes > MAX_PENDING_BYTES)
