@@ -22,15 +22,36 @@ const fold = (text: string): string =>
 
 const isInWord = (text: string, offset: number): boolean => WORD_CHARACTER.test(text.charAt(offset));
 
+function endOfRun(text: string, from: number, run: 'word' | 'gap'): number {
+  let end = from;
+  while (end < text.length && isInWord(text, end) === (run === 'word')) end++;
+  return end;
+}
+
+/** Null unless the phrase stands at `start`. */
+function endOfPhrase(folded: string, start: number, { words, prefix }: Phrase): number | null {
+  let end = start;
+  for (const [position, word] of words.entries()) {
+    const wordStart = endOfRun(folded, end, 'gap');
+    if (!folded.startsWith(word, wordStart)) return null;
+    end = endOfRun(folded, wordStart + word.length, 'word');
+    const mayGoOn = prefix && position === words.length - 1;
+    if (end > wordStart + word.length && !mayGoOn) return null;
+  }
+  return end;
+}
+
+/** Without a pattern of its own: compiling one with Unicode classes at each key costs more than the search. */
 function finderOf({ words, prefix }: Phrase): (folded: string) => Span[] {
-  const sequence = words.map((word) => fold(word.normalize())).join('[^\\p{L}\\p{N}]+');
-  const pattern = new RegExp(prefix ? `${sequence}[\\p{L}\\p{M}\\p{N}]*` : sequence, 'gu');
+  const phrase = { words: words.map((word) => fold(word.normalize())), prefix };
+  const first = phrase.words[0]!;
   return (folded) => {
     const spans: Span[] = [];
-    for (const { 0: found, index: start } of folded.matchAll(pattern)) {
-      const end = start + found.length;
-      if (!isInWord(folded, start - 1) && !isInWord(folded, end)) spans.push({ start, end });
-      if (spans.length === MAX_CANDIDATES) break;
+    let start = folded.indexOf(first);
+    while (start >= 0 && spans.length < MAX_CANDIDATES) {
+      const end = isInWord(folded, start - 1) ? null : endOfPhrase(folded, start, phrase);
+      if (end !== null) spans.push({ start, end });
+      start = folded.indexOf(first, start + 1);
     }
     return spans;
   };
