@@ -4,6 +4,7 @@ import type { Ports } from '../../app/ports';
 import { createBrowserAudioCutter } from './audioCutter';
 import { createBrowserDatabases } from './databases';
 import { createBrowserFileStore } from './fileStore';
+import { ignoreInterruptedPlay } from './interruptedPlay';
 import { createBrowserNotifier } from './notifier';
 import { createBrowserRecorder } from './recorder';
 import { createBrowserSharing } from './sharing';
@@ -12,6 +13,7 @@ import { download } from './download';
 
 /** Replaces only the adapters that cannot run in a browser. */
 export function withBrowserStandIns(phone: Ports): Ports {
+  ignoreInterruptedPlay();
   const files = createBrowserFileStore();
   return {
     ...phone,
