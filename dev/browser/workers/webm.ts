@@ -32,6 +32,8 @@ const worker = {
     const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
     const packets = new EncodedAudioPacketSource('opus');
     output.addAudioTrack(packets);
+    // Undated, so that the same cut gives the same bytes.
+    output.setMetadataTags({ creationTime: null });
     await output.start();
 
     let startSec: number | undefined;
