@@ -22,7 +22,7 @@ import { NOTE_PART, type NotePart, type NoteReference, noteReferences, notes } f
 const SHOWN_FIRST: NotePart[] = ['typed', 'transcript', 'slides', 'ai', 'cards', 'heading'];
 const NOTES_PER_PAGE = 40;
 /** Fewer, since each may read a transcript for its snippet. */
-const HITS_PER_PAGE = 8;
+const HITS_PER_PAGE = 6;
 
 const EVERY_ROW: Slice = { limit: -1, offset: 0 };
 

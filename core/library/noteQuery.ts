@@ -12,7 +12,7 @@ export interface Phrase {
 export interface NoteQuery {
   /** All that was typed. Notes that hold it word for word come first. */
   whole: Phrase;
-  /** Each must be somewhere in a note. The longest, likely the rarest, is first. */
+  /** Each must be somewhere in a note. The longest, likely the rarest, is first; the smallest words are left out. */
   terms: Phrase[];
   /** Set when all that was typed is too short a beginning, so it is sought only in titles. */
   initials: string | null;
@@ -38,7 +38,8 @@ export function parseNoteQuery(typed: string): NoteQuery | null {
   if (!last) return null;
 
   const passages = /\d/.test(typed) && !last.quoted ? parseReferenceQuery(typed) : [];
-  const required = isBarelyBegun(last) && terms.length > 1 ? terms.slice(0, -1) : terms;
+  const telling = terms.filter((term) => term.quoted || !TOO_SHORT.test(term.words.join(' ')));
+  const required = telling.length > 0 ? telling : terms.slice(0, 1);
   return {
     whole: {
       words: terms.flatMap(({ words }) => words),
