@@ -23,7 +23,7 @@ export const john = (verseStart, verseEnd = verseStart) => ({
   verseEnd,
 });
 
-export async function saveMedia({ files, media }, kind, content) {
+async function saveMedia({ files, media }, kind, content) {
   const path = kind === 'audio' ? 'tmp/new.m4a' : 'tmp/new.jpg';
   await withWriter(files, path, (writer) => writer.write(Buffer.from(content)));
   return media.save(kind, path);
