@@ -13,7 +13,7 @@ test('a zip is written and read with only the streams that Expo gives a phone', 
     'crypto',
   ];
   for (const name of lacking) delete globalThis[name];
-  // eslint-disable-next-line no-eval -- Metro also runs this file as a script, ahead of the app.
+  // Metro also runs this file as a script, ahead of the app.
   (0, eval)(readFileSync(require.resolve('expo/virtual/streams.js'), 'utf8'));
   globalThis.Blob = jest.requireActual('react-native/Libraries/Blob/Blob').default;
   const { readZip, writeZip } = jest.requireActual('../../app/workflows/backup/zip');
