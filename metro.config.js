@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Paper would bundle this optional 1.3 MB icon font, and it is given Ionicons to draw with.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /vector-icons[\\/]MaterialCommunityIcons\.js$/,
+].flat();
+
 module.exports = config;

@@ -7,5 +7,5 @@ const shipped: ExpoConfig = JSON.parse(JSON.stringify(app.expo).replaceAll('"./'
 export default {
   ...shipped,
   platforms: ['ios', 'android', 'web'],
-  web: { output: 'single', favicon: shipped.icon },
+  web: { output: 'single' },
 } satisfies ExpoConfig;

@@ -7,6 +7,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 // expo-sqlite's browser build imports one, although a stand-in takes its place there.
 config.resolver.assetExts.push('wasm');
+config.resolver.blockList = shipped.resolver.blockList;
 config.transformer.getTransformOptions = shipped.transformer.getTransformOptions;
 
 module.exports = config;

@@ -11,6 +11,11 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
 
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications'),
+  getLastNotificationResponse: () => null,
+}));
+
 // expo-sqlite's statement API, over real SQLite.
 jest.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name) {
@@ -27,9 +32,11 @@ jest.mock('expo-sqlite', () => ({
   },
 }));
 
+const opening = jest.spyOn(workflows, 'openServices');
+const creating = jest.spyOn(queries, 'createQueryClient');
+jest.requireActual('../../index');
+
 test('the phone’s entry, with no Firebase settings, replaces an older Bible and opens every tab', async () => {
-  const opening = jest.spyOn(workflows, 'openServices');
-  const creating = jest.spyOn(queries, 'createQueryClient');
   const asset = {
     localUri: 'file:///mock/document/asset.db',
     downloaded: true,
@@ -41,7 +48,6 @@ test('the phone’s entry, with no Firebase settings, replaces an older Bible an
     await withWriter(files, path, (writer) => writer.write(Uint8Array.of(1)));
   }
 
-  jest.requireActual('../../index');
   const [[Root]] = registerRootComponent.mock.calls;
   const { unmount } = render(<Root />);
 

@@ -19,12 +19,10 @@ import {
 const today = () => new Date().toISOString().slice(0, 10);
 
 const hasUsed = (user, usage) =>
-  firestore
-    .doc(`ledger/${ledgerIdOf(user.email)}`)
-    .set({
-      usage: { month: today().slice(0, 7), audioSec: 0, requests: 0, ...usage },
-      expiresAt: new Date(),
-    });
+  firestore.doc(`ledger/${ledgerIdOf(user.email)}`).set({
+    usage: { month: today().slice(0, 7), audioSec: 0, requests: 0, ...usage },
+    expiresAt: new Date(),
+  });
 
 const ask = async (user) => (await user.ending(await user.start(QUESTION))).state;
 

@@ -3,7 +3,7 @@ import { ffmpeg, toneInput } from './audio';
 
 export const FRAME_SEC = 1024 / 44100;
 
-export function splitFrames(adts) {
+function splitFrames(adts) {
   const frames = [];
   for (let at = 0; at < adts.length; at += frames.at(-1).length) {
     frames.push(adts.subarray(at, at + ((adts.readUIntBE(at + 3, 3) >> 5) & 0x1fff)));
