@@ -3,10 +3,11 @@ import type { JobResult } from '../../../core/jobs/result';
 import { UserError } from '../../../core/userError';
 import type { JobFailure } from '../../db/schema';
 import { isSignedOut, ServiceError, SIGNED_OUT } from '../../ports/aiService';
+import { checkQuotations } from './checkQuotations';
 import { backoffMs } from './errand';
 import { finishJob } from './jobChanges';
 import { advance, attempt, attemptSending, holdWhile, type JobRun, untilAnswered } from './jobRun';
-import { textBytesOf } from './outgoing';
+import { textBytesOf, textOf } from './outgoing';
 import { uploadAudio } from './uploadAudio';
 
 const LONGEST_POLL_GAP_MS = 8000;
@@ -39,7 +40,11 @@ export async function carryOutJob(run: JobRun): Promise<void> {
   await holdWhile(run, 'later', ({ notBefore }) => (notBefore ?? 0) - clock.now().getTime());
   const remoteId = run.job.remoteId ?? (await send(run));
   await advance(run, { state: 'processing', remoteId });
-  const result = await awaitResult(run, remoteId);
+  const result = await checkQuotations(
+    run.context,
+    await awaitResult(run, remoteId),
+    textOf(run.job.request),
+  );
   await library.transaction((tx) => finishJob(tx, run.job.id, result, clock.now()));
 }
 
