@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { insertCard } from '../../app/db/cards';
 import { changeNote, findNote } from '../../app/db/notes';
+import { formatAudioTime } from '../../core/audioTime';
 import { AI_DISCLAIMER } from '../../core/jobs/result';
 import { renderApp } from '../support/renderApp';
 import { addSermonNote, FULL_RESULT } from '../support/sermonNote';
@@ -35,9 +36,13 @@ test('each part has its tab under the disclaimer, and the sound stops when the n
   await press('1.5×');
   expect(player.track).toMatchObject({ state: 'playing', positionSec: 200, speed: 1.5 });
 
-  await act(() =>
-    insertCard(library.db, { noteId: id, front: 'Who leads?', back: 'The shepherd' }, new Date()),
-  );
+  for (const [front, atSec] of [
+    ['Who leads?', 5],
+    ['Who lays the table?', 15],
+  ]) {
+    const card = { noteId: id, front, back: 'The shepherd', citation: { quote: '', atSec } };
+    await act(() => insertCard(library.db, card, new Date()));
+  }
   for (const [name, text] of [
     ['Scripture', 'Heard at 2:10'],
     ['Insights', FULL_RESULT.insights[0]],
@@ -47,6 +52,12 @@ test('each part has its tab under the disclaimer, and the sound stops when the n
     await press(name);
     expect(await screen.findByText(text)).toBeOnTheScreen();
     expect(screen.getByText(AI_DISCLAIMER)).toBeOnTheScreen();
+  }
+
+  for (const positionSec of [5, 15, 5]) {
+    await act(async () => void fireEvent.press(screen.getByHintText(`At ${formatAudioTime(positionSec)}`)));
+    await waitFor(() => expect(player.track).toMatchObject({ state: 'playing', positionSec }));
+    expect(screen.getAllByLabelText('Stop listening')).toHaveLength(1);
   }
 
   await press('Back');

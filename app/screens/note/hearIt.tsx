@@ -36,6 +36,7 @@ function HearButton({
       pressed &&
       state.playing &&
       state.noteId === noteId &&
+      state.cuedSec === atSec &&
       (!besidePlayer || (state.positionSec >= atSec - 1 && state.positionSec < atSec + OFFERS_STOP_SEC)),
   );
 

@@ -16,6 +16,8 @@ interface PlaybackState {
   /** In the note's whole audio, however many parts it has. */
   positionSec: number;
   playing: boolean;
+  /** The place that `play` was last given, by which a button knows the sound for its own. */
+  cuedSec?: number;
 }
 
 /** One note plays at a time. Commands run in the order given, and show their own failures. */
@@ -93,7 +95,7 @@ export function createPlaybackService(
       void inTurn(() => {
         if (open?.part !== part) return;
         closeTrack();
-        if (state === 'ended') return move(noteId, () => part.startSec + part.durationSec, true);
+        if (state === 'ended') return move(noteId, () => part.startSec + part.durationSec, {});
         putAway();
         throw unplayable();
       });
@@ -121,13 +123,14 @@ export function createPlaybackService(
   async function move(
     noteId: string,
     placeFrom: (positionSec: number, durationSec: number) => number,
-    start = false,
+    start?: Pick<PlaybackState, 'cuedSec'>,
   ): Promise<void> {
     if (start && isRecording()) throw new UserError('Audio can’t play while you’re recording.');
     const loaded = await load(noteId);
     const before = store.getState();
     const positionSec = clamp(placeFrom(before.positionSec, loaded.durationSec), 0, loaded.durationSec);
-    store.setState({ positionSec, playing: (start || before.playing) && positionSec < loaded.durationSec });
+    const playing = (start !== undefined || before.playing) && positionSec < loaded.durationSec;
+    store.setState({ ...start, positionSec, playing });
     remember();
     seeking = true;
     try {
@@ -146,7 +149,8 @@ export function createPlaybackService(
 
   return {
     store,
-    play: (noteId, fromSec) => inTurn(() => move(noteId, (at, end) => fromSec ?? (at < end ? at : 0), true)),
+    play: (noteId, fromSec) =>
+      inTurn(() => move(noteId, (at, end) => fromSec ?? (at < end ? at : 0), { cuedSec: fromSec })),
     seek: (noteId, toSec) => inTurn(() => move(noteId, () => toSec)),
     skip: (noteId, bySec) => inTurn(() => move(noteId, (at) => at + bySec)),
     pause: (noteId) =>

@@ -47,7 +47,7 @@ test('it plays at the chosen speed, names itself for the lock screen, and obeys 
   await preferences.change({ playbackSpeed: 2 });
   player.track.report('paused', 43);
   expect(player.track.speed).toBe(2);
-  expect(playback.store.getState()).toEqual({ noteId: id, positionSec: 43, playing: false });
+  expect(playback.store.getState()).toEqual({ noteId: id, positionSec: 43, playing: false, cuedSec: 40 });
 });
 
 test('quick skips add up, stay within the audio and make no sound', async () => {
