@@ -13,10 +13,23 @@ test('everything in a sermon’s notes is taken from the sermon', () => {
     prayer: PRAYER,
   });
   expect([draft.takeaways, draft.flashcards]).not.toContainEqual([]);
-  for (const sentence of [...draft.summary.split(/(?<=\.) /), ...draft.takeaways.map(({ text }) => text)])
+  for (const sentence of [
+    ...draft.summary.split(/(?<=\.) (?:… )?/),
+    ...draft.takeaways.map(({ text }) => text),
+  ])
     expect(SERMON).toContain(sentence);
   for (const { front, back, quote } of draft.flashcards)
     expect(front.replace('_____', back)).toContain(quote);
+});
+
+test('a heading is the title and no point, and a summary shows where it leaves sentences out', () => {
+  const draft = extract({
+    kind: 'sermon',
+    text: `GRACE IS THE SHEPHERD AND THE LOST SHEEP IS HOME.\n${SERMON}`,
+  });
+  expect(draft.title).toMatch(/^Grace Is the Shepherd/);
+  expect(JSON.stringify(draft)).not.toContain('SHEEP');
+  for (const stretch of draft.summary.split(' … ')) expect(SERMON.replace(/\s+/g, ' ')).toContain(stretch);
 });
 
 test('a sermon with no prayer in it is given none', () => {

@@ -21,9 +21,16 @@ const list = new Intl.ListFormat('en-US');
 const quoted = (text: string): string => `“${text.replace(/^["“]|["”]$/g, '')}”`;
 const titleCase = (text: string): string =>
   upperFirst(text.toLowerCase().replace(/\S+/g, (word) => (SMALL_WORD.test(word) ? word : capitalize(word))));
-const joined = (sentences: Sentence[]): string => sentences.map(({ text }) => text).join(' ');
 const distinctWords = (text: string): string[] =>
   uniqBy(termsOf(text), ({ stem }) => stem).map(({ word }) => word);
+
+/** With an ellipsis for what is left out, lest distant sentences read as one thought. */
+const joined = (sentences: Sentence[]): string =>
+  sentences
+    .map(({ text, place }, index) =>
+      index > 0 && place > sentences[index - 1]!.place + 1 ? `… ${text}` : text,
+    )
+    .join(' ');
 
 /** Each card blanks the word of its sentence that matters most in the whole, and no two have one answer. */
 function clozeCards(sentences: Sentence[], counts: Map<string, number>): Draft['flashcards'] {
@@ -62,7 +69,8 @@ function prayerIn(sentences: Sentence[]): string {
 
 function notesOn(text: string): Draft {
   const texts = sentencesOf(text);
-  const sentences = scoreSentences(texts);
+  const heading = HEADING.exec(text)?.[1];
+  const sentences = scoreSentences(texts).slice(sentencesOf(heading ?? '').length);
   const points = (most: number): number => clamp(Math.ceil(countWords(text) / WORDS_PER_POINT), 1, most);
 
   const strongest = sortBy(bestThroughout(sentences, points(12)), [({ score }) => -score]);
@@ -74,7 +82,7 @@ function notesOn(text: string): Draft {
 
   return {
     ...EMPTY_DRAFT,
-    title: titleCase(HEADING.exec(text)?.[1] ?? refrains[0]?.phrase ?? ''),
+    title: titleCase(heading ?? refrains[0]?.phrase ?? ''),
     summary: joined(summary),
     takeaways: takeaways.map((sentence) => ({ quote: sentence.text, text: sentence.text })),
     insights: counted.length > 0 ? [`It keeps returning to ${list.format(counted)}.`] : [],

@@ -12,7 +12,8 @@ export interface Sentence {
 const TRAITS: [RegExp, number][] = [
   [/\?/, 0.2],
   [/^(he|she|they|it|this|that|these|those|his|her|their|then|there|which|or|nor)\b/i, 0.6],
-  [/^(and|but|so|for|now|yet|yea|well|because)\b/i, 0.8],
+  [/\b(she|her|they|them|their)\b/, 0.7],
+  [/^(and|but|so|for|now|yet|yea|well|because|ah|oh?)\b/i, 0.8],
   [/^\P{Lu}|[^.!?"”’]$/u, 0.5],
   [/\b(I|me|my|said|asked|replied|told)\b/, 0.6],
   [/["“”()]/, 0.7],
