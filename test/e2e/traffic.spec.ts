@@ -135,7 +135,7 @@ test('a tour of the app sends nothing while signed out, and then only what was c
   await button(page, 'Process with AI').click();
   const started = page.waitForResponse((response) => response.url().endsWith('/startJob') && response.ok());
   await button(page, 'Send').click();
-  await started;
+  expect((await started).headers()['cache-control']).toBe('no-store');
   await expect(button(page, 'Send')).toBeHidden();
   await goHome(page);
   await button(page, 'Settings').click();

@@ -23,7 +23,7 @@ export function SendButton({ outgoing, disabled }: { outgoing: Outgoing; disable
     return (
       <>
         <Text variant="secondary" tone="hint" centered>
-          AI needs an account. You’ll come back here before anything is sent.
+          AI needs an account. Nothing is sent yet.
         </Text>
         <Button label="Sign in" onPress={() => router.navigate('SignIn')} />
       </>

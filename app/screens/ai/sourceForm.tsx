@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '../../components/button';
 import type { FieldProps } from '../../components/field';
@@ -11,7 +10,6 @@ import { insertNote, type NewNote } from '../../db/notes';
 import { useAiIsSetUp } from '../../store/account';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { layout } from '../../styles';
 import { DiscardGuard } from '../shared/discardGuard';
 import { Page } from '../shared/page';
 import { useRouter } from '../shared/routes';
@@ -64,10 +62,10 @@ export function SourceForm({
       title={title}
       footer={<Button label={isSetUp ? 'Continue' : 'Save as a note'} onPress={save.run} busy={save.busy} />}
     >
-      <View style={layout.stack}>
-        <Text variant="serifTitle">{prompt}</Text>
-        {isSetUp ? <Text tone="hint">{explanation}</Text> : <NoAiBanner />}
-      </View>
+      <Text variant="serifTitle" role="heading" maxFontSizeMultiplier={1.3}>
+        {prompt}
+      </Text>
+      {!isSetUp && <NoAiBanner />}
       <FormField
         {...field}
         control={control}
@@ -76,6 +74,7 @@ export function SourceForm({
         hint={hintFor?.(typed)}
         onSubmitEditing={field.multiline ? undefined : () => save.run()}
       />
+      {isSetUp && <Text tone="hint">{explanation}</Text>}
       <DiscardGuard unsaved={typed.trim() !== '' && !noteId} />
     </Page>
   );

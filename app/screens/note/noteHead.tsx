@@ -40,7 +40,7 @@ function Title({ note: { id, title } }: { note: Note }): ReactElement {
         <Text
           variant={title.length > LARGE_TITLE_LENGTH ? 'serifTitle' : 'serifHeading'}
           role="heading"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>

@@ -27,7 +27,13 @@ export function PhotoThumbnail({ photo: { id, noteId, imageUri }, label, large }
     >
       <Icon name="image-outline" tone="inactive" />
       {url ? (
-        <Image source={url} recyclingKey={id} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={url}
+          recyclingKey={id}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </Touchable>
   );

@@ -37,6 +37,8 @@ export function ZoomablePhoto({ photo, zoomRef, onSwipe }: Props): ReactElement 
       <ResumableZoom ref={zoomRef} extendGestures onSwipe={onSwipe}>
         <Image
           source={url.data}
+          // A copy on disk would outlive the photo.
+          cachePolicy="memory"
           accessible
           accessibilityLabel={photo.text || 'Photo'}
           contentFit="contain"

@@ -15,7 +15,6 @@ export function RecordingStart(): ReactElement {
   const router = useRouter();
   const { step, proceed } = useRecordingStart();
   const openSettings = useAction(useServices().device.openSettings);
-  const question = { visible: true, onConfirm: proceed, onDismiss: () => router.goBack() };
 
   if (step.kind === 'denied') {
     return (
@@ -27,6 +26,19 @@ export function RecordingStart(): ReactElement {
         >
           <Button label="Open settings" onPress={openSettings.run} />
           <Button kind="outlined" label="Try again" onPress={proceed} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  if (step.kind === 'littleRoom') {
+    return (
+      <Page title="Record">
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Storage is nearly full"
+          hint={`There is room for about ${plural(step.minutes, 'minute')}. If it runs out, recording will stop and keep what it has.`}
+        >
+          <Button label="Record anyway" onPress={proceed} />
         </EmptyState>
       </Page>
     );
@@ -45,18 +57,12 @@ export function RecordingStart(): ReactElement {
       <RecordingHead />
       {step.kind === 'reminder' && (
         <ConfirmDialog
-          {...question}
+          visible
           title="Before you record"
           message="Record only when you have permission from the speaker or the church. The recording stays on this phone unless you choose to send it."
           confirmLabel="Start recording"
-        />
-      )}
-      {step.kind === 'littleRoom' && (
-        <ConfirmDialog
-          {...question}
-          title="Storage is nearly full"
-          message={`There is room for about ${plural(step.minutes, 'minute')}. If it runs out, recording will stop and keep what it has.`}
-          confirmLabel="Record anyway"
+          onConfirm={proceed}
+          onDismiss={() => router.goBack()}
         />
       )}
     </Page>

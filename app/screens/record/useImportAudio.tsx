@@ -18,7 +18,6 @@ export function useImportAudio(): Action<[]> & { dialog: ReactElement } {
   const dismiss = (): void => setRefusal(null);
 
   const pick = useAction(async () => {
-    dismiss();
     const picked = await services.filePicker.pick(AUDIO_MIME_TYPES);
     if (!picked) return;
     try {
@@ -34,12 +33,7 @@ export function useImportAudio(): Action<[]> & { dialog: ReactElement } {
       visible={refusal !== null}
       title="This file wasn’t imported"
       onDismiss={dismiss}
-      actions={
-        <>
-          <Button kind="text" tone="text" label="Close" onPress={dismiss} />
-          <Button label="Choose another" onPress={pick.run} />
-        </>
-      }
+      actions={<Button label="Close" onPress={dismiss} />}
     >
       <Text variant="label" numberOfLines={2}>
         {refusal?.name}

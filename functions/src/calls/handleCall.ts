@@ -51,6 +51,8 @@ export function handleCall(
   let noticeIsCurrent = false;
 
   return async (request, response) => {
+    // iOS may otherwise keep a reply, transcript and all, in its own cache.
+    response.set('Cache-Control', 'no-store');
     try {
       // Settings change only with a deploy, and a deploy starts new instances.
       if (!noticeIsCurrent) await publishNotice(setup);

@@ -33,7 +33,7 @@ async function setUp(fields?) {
 beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
 test('it plays at the chosen speed, names itself for the lock screen, and obeys a pause from there', async () => {
-  const { playback, player, preferences, id } = await setUp({ speaker: 'Ruth Okafor' });
+  const { playback, player, preferences, id } = await setUp({ speaker: 'Guest speaker' });
   await preferences.change({ playbackSpeed: 1.5 });
   await playback.play(id, 40);
   expect(player.track).toMatchObject({
@@ -41,7 +41,7 @@ test('it plays at the chosen speed, names itself for the lock screen, and obeys 
     positionSec: 40,
     speed: 1.5,
     title: 'Through the valley',
-    speaker: 'Ruth Okafor',
+    speaker: 'Guest speaker',
   });
 
   await preferences.change({ playbackSpeed: 2 });

@@ -82,7 +82,7 @@ describe('a written note', () => {
     ['a word not yet stored', true, (app, id) => app.drafts.type(id, 'grace', null)],
     ['a photo still on its way', true, (app, id) => void app.photos.add(id, 'camera', null)],
     ['a title', true, change({ title: 'Hope', titleIsAutomatic: false })],
-    ['a speaker', true, change({ speaker: 'Ruth Okafor' })],
+    ['a speaker', true, change({ speaker: 'Guest speaker' })],
   ])('left with %s is kept: %s', async (_, kept, fill) => {
     const app = await launchServices();
     const id = await app.writtenNotes.begin();

@@ -74,9 +74,9 @@ test('ADTS is repackaged as m4a', async () => {
 });
 
 test('the title and speaker come from the tags, or the title from the file’s name', async () => {
-  const tags = ['-metadata', 'title=Grace  Abounding', '-metadata', 'artist=Ana Díaz'];
+  const tags = ['-metadata', 'title=Grace  Abounding', '-metadata', 'artist=Prédicateur invité'];
   const tagged = await pick('001.mp3', tone('mp3', tags));
-  expect(await tagged.run()).toMatchObject({ title: 'Grace Abounding', speaker: 'Ana Díaz' });
+  expect(await tagged.run()).toMatchObject({ title: 'Grace Abounding', speaker: 'Prédicateur invité' });
   const named = await pick('Week_#2 – 100% grâce.wav', tone('wav'));
   expect(await named.run()).toMatchObject({ title: 'Week #2 – 100% grâce', speaker: null });
 });

@@ -57,7 +57,7 @@ export function SeekBar({ noteId, durationSec }: Props): ReactElement {
       {time(shownSec)}
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Place in the audio"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationSec)}
