@@ -1,6 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { APP_URL } from './dev/addresses';
-import { FUNCTIONS_URL } from './dev/emulatorAdmin';
+import { APP_URL, FUNCTIONS_URL } from './dev/addresses';
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -11,7 +11,8 @@ import {
   type UploadQuery,
   uploadReplySchema,
 } from '../../core/jobs/contract';
-import { AUTH_URL, emulatorAdmin, FUNCTIONS_URL } from '../emulatorAdmin';
+import { AUTH_URL, FUNCTIONS_URL } from '../addresses';
+import { emulatorAdmin } from '../emulatorAdmin';
 
 const POLL_MS = 150;
 

@@ -2,8 +2,8 @@ import { execFileSync, spawn } from 'node:child_process';
 import { mkdirSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { attempt, once } from 'es-toolkit';
-import { PROJECT_ID } from '../addresses';
-import { FUNCTIONS_URL, HUB_URL, NO_METADATA_SERVER } from '../emulatorAdmin';
+import { FUNCTIONS_URL, HUB_URL, PROJECT_ID } from '../addresses';
+import { NO_METADATA_SERVER } from '../emulatorAdmin';
 
 export const EMULATOR_LOG = '.cache/emulators.log';
 

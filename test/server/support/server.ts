@@ -4,7 +4,8 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { userPath } from '../../../core/jobs/account';
 import { jobPath } from '../../../core/jobs/contract';
-import { DOCUMENTS_URL, emulatorAdmin } from '../../../dev/emulatorAdmin';
+import { DOCUMENTS_URL } from '../../../dev/addresses';
+import { emulatorAdmin } from '../../../dev/emulatorAdmin';
 import { serveOnLoopback } from '../../../dev/node/loopbackServer';
 import { chatReply, materialOf, secondsIn } from '../../../dev/node/modelProtocol';
 
