@@ -12,8 +12,14 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
 
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  cancelScheduledNotificationAsync: async () => {},
   getLastNotificationResponse: () => null,
+}));
+
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: () => ({ remove() {} }),
 }));
 
 // expo-sqlite's statement API, over real SQLite.
