@@ -50,6 +50,12 @@ export function OpenedApp({ services, queryClient }: Opened): ReactElement {
   );
 }
 
+/** Without this, choosing Dark in a dim room would still bring up a white keyboard. */
+function followTheme({ preferences: { store }, device }: Services): void {
+  device.setSystemTheme(store.getState().theme);
+  store.subscribe(({ theme }, before) => theme !== before.theme && device.setSystemTheme(theme));
+}
+
 /** The services live outside React: Android may drop the whole tree while a recording goes on. */
 export function createRoot(ports: Ports): () => ReactElement | null {
   const start = createStore<Opened | { error: unknown } | null>(() => null);
@@ -61,6 +67,7 @@ export function createRoot(ports: Ports): () => ReactElement | null {
     start.setState(null, true);
     try {
       const [services] = await Promise.all([openServices(ports), fonts]);
+      followTheme(services);
       start.setState({ services, queryClient: createQueryClient(services.library) }, true);
       void services.launch();
     } catch (error) {

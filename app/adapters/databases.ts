@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 import { openDatabaseAsync, type SQLiteBindValue } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import bundledAsset from '../../generated/bundled.db';
 import bundled from '../../generated/bundled.json';
 import type { Databases, SqlConnection } from '../ports/databases';
@@ -9,7 +10,8 @@ import type { FileStore } from '../ports/fileStore';
 const FOLDER = 'SQLite';
 
 async function connect(name: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(name);
+  // Otherwise a second try shares the first one's connection, which Android closes when that is garbage-collected.
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
   return {
     exec: (script) => database.execAsync(script),
     async query(sql, params) {
@@ -34,7 +36,9 @@ async function installBundled(files: FileStore): Promise<string> {
     if (other.startsWith(`${FOLDER}/bundled-`)) await files.remove(other);
   }
   const asset = await Asset.fromModule(bundledAsset).downloadAsync();
-  await files.copy(asset.localUri ?? asset.uri, `${path}.part`);
+  // Android has just unpacked a copy into the cache, while iOS points into the app itself.
+  const take = Platform.OS === 'android' ? files.move : files.copy;
+  await take(asset.localUri ?? asset.uri, `${path}.part`);
   await files.move(`${path}.part`, path);
   return name;
 }

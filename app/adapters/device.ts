@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { AppState, Share } from 'react-native';
+import { Appearance, AppState, Share } from 'react-native';
 import type { Device } from '../ports/device';
 
 export const createDevice = (): Device => ({
@@ -10,6 +10,7 @@ export const createDevice = (): Device => ({
     return () => subscription.remove();
   },
   openSettings: () => openSettings(),
+  setSystemTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   haptic(kind) {
     // A phone with no motor rejects, and there is nothing to tell the user.
     (kind === 'tap' ? impactAsync() : notificationAsync()).catch(() => {});

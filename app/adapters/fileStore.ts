@@ -46,7 +46,8 @@ export const createFileStore = (): FileStore => ({
     if (file.exists) file.delete();
   },
   async clearCache() {
-    for (const entry of Paths.cache.list()) entry.delete();
+    // The system keeps folders of its own here, and one that it will not give up must not save the rest.
+    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
   },
   freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
   urlOf: async (location) => fileAt(location).uri,

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../ports';
 import { createAudioCutter } from './audioCutter';
+import { createClock } from './clock';
 import { createDatabases } from './databases';
 import { createDevice } from './device';
 import { createFilePicker } from './filePicker';
@@ -22,12 +23,12 @@ export function createPhonePorts(cloud: Ports['cloud']): Ports {
     files,
     media: createMediaStore(files),
     storage: AsyncStorage,
-    clock: { now: () => new Date() },
+    clock: createClock(),
     device: createDevice(),
     recorder: createRecorder(),
     audioCutter: createAudioCutter(files),
     player: createPlayer(),
-    filePicker: createFilePicker(),
+    filePicker: createFilePicker(files),
     photoSource: createPhotoSource(files),
     textRecognizer: createTextRecognizer(),
     notifier: createNotifier(),

@@ -3,7 +3,6 @@ import { shareAsync } from 'expo-sharing';
 import { PAGE_MARGIN_POINTS } from '../../core/share/pageStyle';
 import { type FileStore, TEMP_FOLDER } from '../ports/fileStore';
 import type { Sharing } from '../ports/sharing';
-import { createFileStore } from './fileStore';
 
 /** iOS takes its margins from here, and Android from the page's own style. */
 const margins = {
@@ -16,7 +15,7 @@ const margins = {
 const shareFile: Sharing['shareFile'] = ({ url, name, mimeType }) =>
   shareAsync(url, { mimeType, dialogTitle: name });
 
-export const createSharing = (files: FileStore = createFileStore()): Sharing => ({
+export const createSharing = (files: FileStore): Sharing => ({
   shareFile,
   async sharePdf({ html, name }) {
     const { uri } = await printToFileAsync({ html, margins, textZoom: 100 });

@@ -1,4 +1,5 @@
 import TextRecognition, { type TextElement } from '@react-native-ml-kit/text-recognition';
+import { Image, Platform } from 'react-native';
 import type { PlacedText } from '../../core/scripture/scan/readingOrder';
 import type { TextRecognizer } from '../ports/textRecognizer';
 
@@ -10,6 +11,8 @@ function place({ text, frame }: TextElement, row: number, column: number): Place
 
 export const createTextRecognizer = (): TextRecognizer => ({
   async recognize(url) {
+    // On iOS, ML Kit crashes the app when given a missing or damaged picture, and each launch would try it again.
+    if (Platform.OS === 'ios' && !(await Image.getSize(url)).width) throw new Error('This is not a picture.');
     const { blocks } = await TextRecognition.recognize(url);
     return blocks
       .flatMap(({ lines }) => lines)

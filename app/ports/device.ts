@@ -17,6 +17,8 @@ export interface Device {
   onForegroundChange(listener: (inForeground: boolean) => void): Unsubscribe;
   /** Opens this app's page in the system's settings. */
   openSettings(): Promise<void>;
+  /** For what the system draws in the app, such as the keyboard and the pickers. */
+  setSystemTheme(theme: 'system' | 'light' | 'dark'): void;
   haptic(kind: 'tap' | 'success'): void;
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;

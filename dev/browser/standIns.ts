@@ -29,6 +29,9 @@ export function withBrowserStandIns(phone: Ports): Ports {
     device: {
       ...phone.device,
       openSettings: async () => alert('In a browser, permissions are behind the icon beside the address.'),
+      setSystemTheme(theme) {
+        document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+      },
       shareText: async (text) => download(URL.createObjectURL(new Blob([text])), 'Sundayleaf.txt'),
     },
   };

@@ -1,5 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createTextRecognizer } from '../../app/adapters/textRecognizer';
 import { notes } from '../../app/db/schema';
 import { CameraRefused } from '../../app/ports/photoSource';
@@ -10,6 +11,7 @@ import { renderApp } from '../support/renderApp';
 import { launchServices } from '../support/services';
 
 jest.mock('@react-native-ml-kit/text-recognition', () => ({ recognize: jest.fn() }));
+jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 2048, height: 1536 });
 
 async function press(name) {
   const control = await screen.findByLabelText(name);
