@@ -25,6 +25,63 @@ const forbidPackages = (files, regex, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
 });
 
+const ON_PHONES = 'Node and browsers have this, but a phone’s runtime may not.';
+const lacking = (object, properties) =>
+  properties.map((property) => ({ object, property, message: ON_PHONES }));
+
+/** The types allow all of these, and neither Jest nor the browser build would notice them. */
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[
+      'Blob',
+      'Buffer',
+      'CompressionStream',
+      'DecompressionStream',
+      'FinalizationRegistry',
+      'Iterator',
+      'WebAssembly',
+      'Worker',
+      'crypto',
+      'document',
+      'localStorage',
+      'navigator',
+      'window',
+    ].map((name) => ({ name, message: ON_PHONES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...lacking('Array', ['fromAsync']),
+    ...lacking('Intl', [
+      'DisplayNames',
+      'DurationFormat',
+      'ListFormat',
+      'Locale',
+      'PluralRules',
+      'RelativeTimeFormat',
+      'Segmenter',
+    ]),
+    ...lacking('Map', ['groupBy']),
+    ...lacking('Object', ['groupBy']),
+    ...lacking('Promise', ['try']),
+    ...lacking('RegExp', ['escape']),
+    ...lacking('Uint8Array', ['fromBase64', 'fromHex']),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    ...[
+      'CallExpression[callee.property.name=/^(to(Sorted|Reversed|Spliced|Base64|Hex)|(is|to)WellFormed|throwIfAborted)$/]',
+      'CallExpression[callee.property.name=/^(union|intersection|difference|symmetricDifference|is(Sub|Super)setOf|isDisjointFrom)$/]',
+      // Iterator helpers, as in `map.values().filter(…)`.
+      'CallExpression[callee.property.name!="next"][callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]',
+      'CallExpression[callee.property.name!="next"][callee.object.callee.property.name="matchAll"]',
+      'MemberExpression[property.name="reason"]:matches([object.name="signal"], [object.property.name="signal"])',
+      'NewExpression[callee.name="TextDecoder"][arguments.length>0][arguments.0.value!="utf-8"]',
+      'Literal[regex.flags=/v/]',
+    ].map((selector) => ({ selector, message: ON_PHONES })),
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/lib', '**/.expo', '.cache', 'generated', 'dev/public', 'android', 'ios']),
   expo,
@@ -48,6 +105,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  { files: ['index.ts', '{app,core}/**/*.{ts,tsx}'], rules: hermesRules },
   forbidPackages(['core/**'], '^(node:|@?react|@?expo|@?firebase)', 'core is plain TypeScript.'),
   forbidPackages(['app/{workflows,db,ports}/**'], '^(node:|@?react|@?expo|@?firebase)', 'Use a port.'),
 ]);
