@@ -19,7 +19,7 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
-const SOURCE = { url: 'file:///sermon.m4a', title: 'Hope', speaker: 'Ruth Okafor' };
+const SOURCE = { url: 'file:///sermon.m4a', title: 'Hope', speaker: 'Guest speaker' };
 
 function nativePlayer(firstStatus = {}) {
   const events = new EventEmitter();
@@ -76,7 +76,7 @@ test('the player seeks exactly, holds the lock screen while open, and leaves the
   expect(native.seekTo).toHaveBeenCalledWith(42, 0, 0);
   expect(onStatus).toHaveBeenLastCalledWith({ state: 'ended', positionSec: 42 });
   expect(native.setActiveForLockScreen.mock.calls).toEqual([
-    [true, { title: 'Hope', artist: 'Ruth Okafor' }, { showSeekBackward: true, showSeekForward: true }],
+    [true, { title: 'Hope', artist: 'Guest speaker' }, { showSeekBackward: true, showSeekForward: true }],
     [false],
   ]);
   expect(native.release).toHaveBeenCalled();
