@@ -1,7 +1,7 @@
 import { BOOKS_BY_NAME } from './bookNames';
 import { readCorrection } from './corrections';
 import type { Cursor } from './cursor';
-import { isOfAnotherWork } from './lookAlikes';
+import { isOfAnotherWork, isSignpost } from './lookAlikes';
 import type { Citation, Mention } from './mention';
 import { readSpoken } from './spoken';
 import { BOOK_KINDS, ROMAN_PREFIXES } from './spokenBooks';
@@ -15,6 +15,8 @@ const NAMES = [...BOOKS_BY_NAME.keys()].flatMap((name) => [name, `${name}'s`]);
 const OPENERS = new Set([...NAMES, ...BOOK_KINDS, ...CHAPTER, ...VERSE, ...FIRST, ...LAST, ...TOP]);
 /** In tokens: how long a hymn or another book stays the subject. */
 const SAME_WORK = 40;
+/** In tokens: "Ephesians, and we're in the second chapter". */
+const SAME_BREATH = 10;
 
 /** A cheap test that passes over nearly every word of a sermon. */
 function mayStartCitation(tokens: Token[], at: number): boolean {
@@ -33,9 +35,11 @@ const readCitation = (cursor: Cursor): Citation | undefined =>
   cursor.attempt(() => readTyped(cursor)) ?? cursor.attempt(() => readSpoken(cursor));
 
 /** "The last verse", "the second verse" and "the first chapter" could be of anything, unless it is named. */
-function isVague(cursor: Cursor, { from, spans: [span] }: Mention): boolean {
+function isVague(cursor: Cursor, { from, spans: [span] }: Mention, previous: Mention | undefined): boolean {
   const { word, ordinal = Infinity } = cursor.tokens[from]!;
-  if (span?.chapter !== undefined && span.verse !== undefined) return false;
+  const followsBook =
+    previous?.book?.certain && previous.spans.length === 0 && from - previous.to <= SAME_BREATH;
+  if (span?.chapter !== undefined && (span.verse !== undefined || followsBook)) return false;
   return LAST.has(word) || ((FIRST.has(word) || ordinal <= 4) && span?.endVerse === undefined);
 }
 
@@ -57,11 +61,12 @@ export function findMentions(cursor: Cursor): Mention[] {
     }
     if (!mention) continue;
     from = mention.to - 1;
+    if (isSignpost(cursor, mention)) continue;
 
     const staysInOtherWork = otherWorkAt > since && mention.from - otherWorkAt <= SAME_WORK;
     if (!mention.book && (staysInOtherWork || isOfAnotherWork(cursor, mention, since, inPsalm))) {
       otherWorkAt = mention.to;
-    } else if (mention.book || !isVague(cursor, mention)) {
+    } else if (mention.book || !isVague(cursor, mention, mentions.at(-1))) {
       mentions.push(mention);
       if (mention.spans.length > 0 || mention.book?.certain) since = mention.to;
       if (mention.book?.certain) inPsalm = mention.book.codes[0] === 'PSA';

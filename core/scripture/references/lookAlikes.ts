@@ -9,7 +9,8 @@ const HALF_DAYS = words('am pm a p');
 const THINGS = words(`
   things ways points reasons questions words lessons steps parts truths examples stories parables books letters pages
   people men women kids children sons daughters brothers sisters boys girls guys friends students others
-  disciples apostles tribes lepers loaves baskets coins sheep boxes copies items different separate`);
+  disciples apostles tribes lepers loaves baskets coins sheep boxes copies items
+  soldiers spies servants virgins bridesmaids angels visitors prophets fish different separate`);
 /** Any number may be followed by these, but "one" then names no chapter or verse. */
 const AFTER_PRONOUN_ONE = words(`
   of day time thing night morning evening person man woman another by at who that which last final
@@ -75,4 +76,13 @@ export function isOfAnotherWork(
       return true;
   }
   return false;
+}
+
+const CLOSELY = words('right just comes');
+const BESIDE = words('before after past');
+
+/** A book named only to help listeners find another: "Habakkuk, that's right after Nahum". */
+export function isSignpost(cursor: Cursor, { from, spans }: Pick<Mention, 'from' | 'spans'>): boolean {
+  const start = from - cursor.at;
+  return spans.length === 0 && cursor.is(BESIDE, start - 1) && cursor.is(CLOSELY, start - 2);
 }

@@ -20,6 +20,8 @@ interface OpenChapter {
   reading?: PassageRef;
   /** Listeners were asked to turn there. */
   turnedTo: boolean;
+  /** It was named with no verse, and the talk then went to verses elsewhere in its book. */
+  passedOver: boolean;
 }
 
 const TURNING = words('turn turning open bible bibles page text passage');
@@ -56,10 +58,12 @@ function likelihood(open: OpenChapter, at: number, verse: number, isReturn: bool
   const inReading = reading && verse >= reading.verseStart && verse <= reading.verseEnd;
   const last = verses ?? reading;
   const follows = last !== undefined && verse >= last.verseStart - 1 && verse <= last.verseEnd + 3;
+  const awaitsVerse = lastVisit === 'chapter' && at - open.at <= 40;
+  const onlyCited = !reading && (lastVisit === 'citation' || (open.passedOver && !awaitsVerse));
   return (
     standing(open, at) +
-    WEIGHTS.awaitsVerse * Number(lastVisit === 'chapter' && at - open.at <= 40) +
-    WEIGHTS.onlyCited * Number(lastVisit === 'citation' && !reading) +
+    WEIGHTS.awaitsVerse * Number(awaitsVerse) +
+    WEIGHTS.onlyCited * Number(onlyCited) +
     (reading ? WEIGHTS[inReading ? 'inReading' : 'outsideReading'] : 0) +
     WEIGHTS.follows * Number(follows) +
     WEIGHTS.returns * Number(isReturn) * Math.log(open.visits)
@@ -95,16 +99,19 @@ export class OpenChapters {
       lastVisit: visit,
       at: -1,
       turnedTo: false,
+      passedOver: false,
     };
     this.chapters.set(key, open);
     // A bare verse was only inferred, so it counts for less: one wrong guess must not draw in the rest.
     if (open.at !== to) open.visits += visit === 'verse' ? 0.5 : 1;
     open.at = to;
     open.lastVisit = visit;
+    open.passedOver = false;
     open.turnedTo ||=
       visit !== 'verse' && (this.hears(TURNING, from - 12, from) || this.hears(TURNING, to, to + 8));
     if (visit === 'chapter') return;
     open.verses = ref;
+    for (const other of this.chapters.values()) other.passedOver ||= other.book === book && !other.verses;
     if (lengthOf(ref) >= Math.max(SHORTEST_READING, lengthOf(open.reading))) open.reading = ref;
   }
 

@@ -1,6 +1,7 @@
 import { chapterCount } from '../books';
 import { EVERYDAY_NAMES, OFTEN_NUMBERED } from './bookNames';
 import { type Cursor, words } from './cursor';
+import { isSignpost } from './lookAlikes';
 import type { Citation, NamedBook, Span } from './mention';
 import { LEAD_INS, readBook } from './spokenBooks';
 import { readChapters, readNumbersOfBook } from './spokenChapters';
@@ -104,6 +105,8 @@ export function readSpoken(cursor: Cursor): Citation | undefined {
   let chapters = psalm?.spans ?? readNext(readChapters);
   const book = psalm?.book ?? readNext(chapters ? readBookWithoutChapter : readBook);
   if (cursor.at === from) return undefined;
+  const spans = within(chapters, verses);
+  if (cursor.is(PAUSE) && isSignpost(cursor, { from, spans })) return { book, spans };
 
   if (book)
     chapters ??=

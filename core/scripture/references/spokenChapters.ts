@@ -1,4 +1,5 @@
 import { BOOK_CODES, type BookCode, chapterCount } from '../books';
+import { BOOKS_BY_NAME } from './bookNames';
 import { type Cursor, words } from './cursor';
 import { passagesOf, type Span } from './mention';
 import { standsAlone, takeBareNumber, takeLabeledNumber, takeNextNumber } from './spokenNumbers';
@@ -81,6 +82,13 @@ function takeUnlabeledVerse(cursor: Cursor): number | undefined {
   return takeNextNumber(cursor, chapter);
 }
 
+/** "In Judges 7, 300 soldiers": too many to be a verse, and followed by what it counts. */
+function countsPastChapter(cursor: Cursor, books: BookCode[], chapter: number): boolean {
+  const verse = cursor.peek(1).number;
+  const isCount = cursor.is(',') && /^[a-z]/.test(cursor.peek(2).word) && !cursor.is(SAYS, 2);
+  return isCount && verse !== undefined && !exists(books, { chapter, verse });
+}
+
 function readFromChapter(cursor: Cursor, books: BookCode[], first: number, label: string): Span[] {
   const isPsalm = books.length === 1 && books[0] === 'PSA';
   const chapter = (isPsalm && first === 1 && cursor.attempt(() => takePsalmHundreds(cursor))) || first;
@@ -97,7 +105,9 @@ function readFromChapter(cursor: Cursor, books: BookCode[], first: number, label
     const chapters = readChapterList(cursor, books, chapter, label);
     if (cursor.at > from) return chapters;
   }
-  const verse = cursor.attempt(() => takeUnlabeledVerse(cursor));
+  const verse = cursor.attempt(
+    () => !countsPastChapter(cursor, books, chapter) && takeUnlabeledVerse(cursor),
+  );
   return verse ? readVerseList(cursor, { chapter, verse }) : [{ chapter }];
 }
 
@@ -112,12 +122,25 @@ export function readNumbersOfBook(cursor: Cursor, books: BookCode[]): Span[] | u
     : readFromChapter(cursor, books, first, label);
 }
 
+function namesBookAt(cursor: Cursor, offset: number): boolean {
+  const { number, ordinal } = cursor.peek(offset);
+  const name = (number ?? ordinal) ? offset + 1 : offset;
+  return (
+    BOOKS_BY_NAME.has(cursor.peek(name).word) && cursor.isCapitalized(name) && !cursor.peek(name + 1).number
+  );
+}
+
 /** Chapters that are called chapters: "chapter 3, 16", "chapters 9 to 11", "third chapter". */
 export const readChapters = (cursor: Cursor, books: BookCode[] = BOOK_CODES): Span[] | undefined =>
   cursor.attempt(() => {
     const { word: label, ordinal } = cursor.peek();
     if (ordinal && cursor.is('chapter', 1) && !cursor.peek(2).number) {
       cursor.at += 2;
+      return [{ chapter: ordinal }];
+    }
+    // "The eighth of Romans".
+    if (ordinal && cursor.is('the', -1) && cursor.is('of', 1) && namesBookAt(cursor, 2)) {
+      cursor.at++;
       return [{ chapter: ordinal }];
     }
     if (!cursor.take(CHAPTER)) return undefined;

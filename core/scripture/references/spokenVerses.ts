@@ -1,6 +1,7 @@
 import { type Cursor, words } from './cursor';
 import type { Span } from './mention';
 import { takeBareNumber, takeChapterAndVerse, takeLabeledNumber, takeNextNumber } from './spokenNumbers';
+import type { Token } from './tokens';
 import { AND, CHAPTER, PAUSE, THROUGH, VERSE } from './vocabulary';
 
 export const FIRST = words('first opening');
@@ -64,10 +65,30 @@ function withRange(cursor: Cursor, start: Span): Span {
   return { ...start, ...cursor.attempt(() => takeThrough(cursor) && readRangeEnd(cursor, start)) };
 }
 
+/** A list that moves to another chapter: "Romans 3, 23 and 6, 23", or run together like the first, "323 and 623". */
+function takeSpokenPair(
+  cursor: Cursor,
+  { chapter, verse = 0, endVerse = verse }: Span,
+  last: Token,
+): Span | undefined {
+  const followsAnd = cursor.is(AND, -1);
+  const first = chapter && takeNextNumber(cursor, last);
+  if (!chapter || !first) return undefined;
+  if (first > 100 && last.number === chapter * 100 + verse)
+    return { chapter: Math.floor(first / 100), verse: first % 100 };
+  const second = followsAnd && first > chapter && cursor.take(',') && takeNextNumber(cursor, last);
+  // Verses of one chapter would run upward, and "28 and 29, 28 says" only goes back to read them.
+  const leavesChapter =
+    second && (first < verse || (first === chapter + 1 && first > endVerse + 1 && second < first));
+  return leavesChapter ? { chapter: first, verse: second } : undefined;
+}
+
 function readListItem(cursor: Cursor, previous: Span): Span | undefined {
   const style = cursor.peek(-1);
   const isLinked = cursor.skip(BETWEEN_ITEMS, 3) > 0 || (cursor.isJoined(1) && cursor.take('.'));
-  const pair = isLinked && takeChapterAndVerse(cursor);
+  const pair =
+    isLinked &&
+    (takeChapterAndVerse(cursor) ?? cursor.attempt(() => takeSpokenPair(cursor, previous, style)));
   if (pair) return withRange(cursor, pair);
 
   const labeled = isLinked && cursor.take(VERSE);

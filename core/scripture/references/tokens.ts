@@ -42,7 +42,7 @@ const SPELLED = new RegExp(
 const TOKEN =
   /[a-z\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?|\d{1,3}(?:,\d{3})+(?!\d)|(?![12]th)\d+(?:st|nd|rd|th)\b|\d+|[.,;:!?&()%$/-]/g;
 
-const HESITATION = /,? (?:uh|um|uhm|erm)\b,?/g;
+const HESITATION = /,? (?:uh|um|uhm|erm)\b,?|, (?:you know|let's (?:say|see)),/g;
 
 /** Lower case and plain punctuation, with every character where it was. */
 export const plainText = (text: string): string =>

@@ -2,13 +2,18 @@ import { type Cursor, words } from './cursor';
 import type { Citation, Mention } from './mention';
 import { takeBareNumber, takeChapterAndVerse } from './spokenNumbers';
 import { readVerseList } from './spokenVerses';
-import { THROUGH } from './vocabulary';
+import { AND, PAUSE, THROUGH } from './vocabulary';
 
 const BEFORE_PAIR = words('in see cf compare (');
 const READING = words('read reading');
 const STARTING = words('starting beginning');
 /** In tokens: about a sentence. */
 const CLOSE_BY = 16;
+/** In tokens: a few minutes of preaching. */
+const STILL_IN_TEXT = 600;
+const POINTING = words('look skip jump');
+const ALONG = words('down ahead back again');
+const TOWARD = words('at to');
 
 /** "…and I'll read 16 to 21", "…together, 10 to 17", "…starting in 21". */
 function announcesVerses(cursor: Cursor, afterChapter: boolean): boolean {
@@ -16,6 +21,19 @@ function announcesVerses(cursor: Cursor, afterChapter: boolean): boolean {
     return cursor.is(READING, cursor.is('from', -1) ? -2 : -1) || (afterChapter && cursor.is(',', -1));
   }
   return afterChapter && cursor.is(STARTING, -2) && cursor.is('in', -1);
+}
+
+/** "Look at 17.", "Skip down to 18 and 19". */
+function pointsAtVerse(cursor: Cursor): boolean {
+  const isWhole = cursor.is(PAUSE, 1)
+    ? !cursor.isJoined(2)
+    : (cursor.is(AND, 1) || cursor.is(THROUGH, 1)) && Boolean(cursor.peek(2).number);
+  return (
+    isWhole &&
+    !cursor.is('one') &&
+    cursor.is(TOWARD, -1) &&
+    cursor.is(POINTING, cursor.is(ALONG, -2) ? -3 : -2)
+  );
 }
 
 /** A number that only the mention before it makes a reference. */
@@ -26,7 +44,11 @@ export function readUnlabeled(cursor: Cursor, previous: Mention | undefined): Ci
     return pair && { spans: readVerseList(cursor, pair) };
   }
   const { spans, to } = previous;
-  if (spans.length === 0 || cursor.at - to > CLOSE_BY) return undefined;
-  const verse = announcesVerses(cursor, spans.at(-1)!.verse === undefined) && takeBareNumber(cursor);
+  const isAnnounced =
+    spans.length > 0 &&
+    cursor.at - to <= CLOSE_BY &&
+    announcesVerses(cursor, spans.at(-1)!.verse === undefined);
+  const verse =
+    (isAnnounced || (cursor.at - to <= STILL_IN_TEXT && pointsAtVerse(cursor))) && takeBareNumber(cursor);
   return verse ? { spans: readVerseList(cursor, { verse }) } : undefined;
 }

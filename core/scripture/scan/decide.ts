@@ -71,6 +71,8 @@ export function decide(printed: PassageRef[], candidates: Candidate[], wordCount
   const cited = candidates.find((one) => printed.some((ref) => touches(one, ref)));
   if (cited && best.score - cited.score < CONTRADICTION) {
     const caption = printed.find((ref) => isCaptionOf(ref, cited));
+    // A stray word that a printed passage happens to hold says nothing about which of its verses are meant.
+    if (!caption && cited.score < LEAST_SCORE) return answer(printed, others, true);
     const agrees = cited.overlap >= SURE_OVERLAP && (cited.pageShare >= 0.5 || cited.score >= SURE_SCORE);
     const isLabeledQuote = caption !== undefined && wordCount <= QUOTE_WORDS;
     const isDoubted = trailsBy(cited) > TOSS_UP && !isLabeledQuote;

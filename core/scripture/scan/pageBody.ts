@@ -22,11 +22,21 @@ function withoutSlivers(lines: string[]): string[] {
   return size(kept) >= size(lines) / 3 ? kept : lines;
 }
 
+/** In a reference, recognizers take 1 for a letter or a bar, and a colon for a semicolon: "l John 4;l9". */
+const withReferencesMended = (line: string): string =>
+  /\d/.test(line)
+    ? line
+        .replace(/(^|[\s(])[l|!](?= ?[A-Z][A-Za-z]+\.? \d)/g, (_, before: string) => `${before}1`)
+        .replace(/\b[\dlIO]{1,3}[:;][\dlIO]{1,3}\b(?!:)/g, (pair) =>
+          pair.replace(/[lI]/g, '1').replaceAll('O', '0').replace(';', ':'),
+        )
+    : line;
+
 /** A recognized page without its footnotes and cross-references, or what the photo caught of the column beside it. */
 export function bodyOf(text: string): string {
   const lines = text
     .split('\n')
-    .map((line) => line.trim())
+    .map((line) => withReferencesMended(line.trim()))
     .filter(Boolean)
     .filter((line, index, all) => !(PARALLELS.test(line) && index > 0 && index < all.length - 3));
   const footnotes = lines.findIndex((line, index) => index > lines.length / 2 && FOOTNOTE.test(line));

@@ -12,10 +12,14 @@ export interface PageWord {
 
 const PIECE = /[a-z]+|\d+(?::\d+)?|[^\sa-z\d'’-]|\n/g;
 
+/** Older Bibles print names as they are said: "E-lim′e-lech". A contraction is no such name. */
+const SOUNDED_OUT = /\b(?:[a-z]+-){0,5}[a-z]+['’′](?!(?:ll|re|ve|m|d)\b)-?[a-z][a-z'’′-]*/g;
+
 /** The page's words, with those broken across lines mended. */
 export function readPageWords(text: string): PageWord[] {
   const mended = plainWords(text)
     .replace(/([a-z])[-\u00ad\u2010] *\n\s*([a-z]+)/g, '$1$2\n')
+    .replace(SOUNDED_OUT, (name) => name.replace(/[^a-z]/g, ''))
     .replace(/(^|\s)\|(?= [a-z])/g, '$1i');
   const termFor = memoize(termOf);
   const words: PageWord[] = [];

@@ -45,6 +45,8 @@ test.each([
 test.each([
   ['John 3:16 For God so loved…', 'John 3:16'],
   ['Romans 12:1-2', 'Romans 12:1–2'],
+  ['| John 4:19', '1 John 4:19'],
+  ['John 3;l6', 'John 3:16'],
   ['Love is patient and is kind…\n1 Corinthians 13:4–7', '1 Corinthians 13:4–7'],
 ])('the printed reference in %j is taken as it stands', async (text, best) => {
   expect(await match(text)).toMatchObject({ best, unsure: false });
@@ -73,6 +75,22 @@ test.each(['The Sower\n(Mark 4:3–8)', 'The Sower (Mark 4:3–8)'])(
     });
   },
 );
+
+test('names printed as they are said are read as names', async () => {
+  const text =
+    'And the name of the man was E-lim′e-lech, and the name of his wife Nā-ō’-mī, and the name of his two sons Mah′lon and Chil′i-on, Eph′rath-ites';
+  expect(await match(text)).toMatchObject({ best: 'Ruth 1:2', unsure: false });
+});
+
+test('a list of readings offers them as printed', async () => {
+  const text =
+    'Order of Worship\nFirst Reading Isaiah 9:2-7\nSecond Reading Titus 2:11-14\nGospel Luke 2:1-20';
+  expect(await match(text)).toEqual({
+    best: 'Isaiah 9:2–7',
+    others: ['Titus 2:11–14', 'Luke 2:1–20'],
+    unsure: true,
+  });
+});
 
 test('a paraphrase that shares under 0.6 of its words is unsure', async () => {
   const text = 'Philippians 4:13\nWhatever turns up, I can cope, thanks to the One powering me.';

@@ -79,6 +79,20 @@ test('the verses of a hymn and the chapters of another book are not Scripture', 
   ).toEqual(['Romans 5:1']);
 });
 
+test('a number that listeners are pointed to is a verse, unless it counts something', () => {
+  expect(
+    heardIn('Luke 15, verse 11.', 'Look at 17.', 'We will look at 3 replies.', 'Skip down to 28 and 29.'),
+  ).toEqual(['Luke 15:11', 'Luke 15:17', 'Luke 15:28–29']);
+});
+
+test('last week’s chapter gives way to this week’s', () => {
+  expect(heardIn('Last week we did Jonah 1, and today it is chapter 2, verse 1.', 'Now verse 9.')).toEqual([
+    'Jonah 1',
+    'Jonah 2:1',
+    'Jonah 2:9',
+  ]);
+});
+
 test('a verse that no open chapter has is left out', () => {
   expect(heardIn('Psalm 23, verse 1.', 'Look at verse 40.')).toEqual(['Psalm 23:1']);
 });
