@@ -4,8 +4,10 @@ import type { PassageRef } from '../../core/scripture/passageRef';
 import { otherTranslation, type Translation, TRANSLATIONS } from '../../core/scripture/translations';
 import { refAtPlace, versePlace } from '../../core/scripture/verse';
 import { type BibleQuery, planBibleQuery, type Vocabulary } from '../../core/search/bibleQuery';
+import { ftsPhrase } from '../../core/search/ftsExpression';
 import { parseSearchTerms } from '../../core/search/searchTerms';
 import { MATCH_END, MATCH_START, matchedWordCount } from '../../core/search/snippet';
+import { nearestSpelling } from '../../core/search/spelling';
 import type { Db } from './db';
 
 const PAGE_SIZE = 20;
@@ -84,6 +86,28 @@ function matching(expression: string, scope: SearchScope): SQL {
   const [first, last] = [versePlace(books[0]!, 0, 0), versePlace(books.at(-1)!, 999, 999)];
   return sql`FROM verse_search WHERE verse_search MATCH ${expression}
     AND rowid BETWEEN CAST(${first} AS INTEGER) AND CAST(${last} AS INTEGER)`;
+}
+
+async function wordMeant(db: Db, word: string): Promise<string | undefined> {
+  const inUse = await db.values(sql`
+    SELECT 1 FROM search_words WHERE word BETWEEN ${word} AND ${`${word}~`}
+    UNION ALL SELECT 1 ${matching(ftsPhrase([word]), 'all')} LIMIT 1`);
+  if (inUse.length > 0) return undefined;
+  const alike = await db.values<[string]>(sql`
+    SELECT word FROM search_words WHERE word BETWEEN ${word[0]} AND ${`${word[0]}~`}
+    AND abs(length(word) - ${word.length}) <= 2 ORDER BY verse_count DESC`);
+  return nearestSpelling(word, alike.flat());
+}
+
+/** What was typed, with "shepard" as "shepherd". A word that the Bible has, or has the start of, is left alone. */
+export async function respell(db: Db, typed: string): Promise<string> {
+  let respelled = typed;
+  for (const { words, quoted } of parseSearchTerms(typed)) {
+    const word = words.join(' ');
+    const meant = !quoted && /^[a-z]+$/.test(word) && (await wordMeant(db, word));
+    if (meant) respelled = respelled.replace(new RegExp(`\\b${word}\\b`, 'i'), meant);
+  }
+  return respelled;
 }
 
 async function readHits(

@@ -8,12 +8,13 @@ import { delay } from 'es-toolkit/promise';
 import type { BookCode } from '../../core/scripture/books';
 import type { PassageRef } from '../../core/scripture/passageRef';
 import { booksStartingWith } from '../../core/scripture/reading';
-import { parseReferenceQuery } from '../../core/scripture/referenceQuery';
+import { passagesAskedFor } from '../../core/scripture/referenceQuery';
 import {
   type BibleSearch,
   countBibleMatches,
   FIRST_PAGE,
   type HitPage,
+  respell,
   searchBible,
 } from '../db/bibleSearch';
 import { useBundledQuery } from './queries';
@@ -24,21 +25,22 @@ const TYPING_PAUSE_MS = 80;
 const MOST_PASSAGES_OFFERED = 12;
 
 /** Results with the search that gave them, since they stay on screen while the next is under way. */
-type FoundPage = HitPage & { search: BibleSearch };
+type FoundPage = HitPage & { search: BibleSearch; beforeRespelling: string };
 
 export interface SearchOutcome extends FoundPage {
-  /** What was typed, read as a reference or as the start of a book's name. */
+  /** What was typed, read as passages or as the start of a book's name. */
   passages: PassageRef[];
   books: BookCode[];
 }
 
 function toOutcome({ pages }: InfiniteData<FoundPage>): SearchOutcome {
   const first = pages[0]!;
+  const passages = passagesAskedFor(first.beforeRespelling).slice(0, MOST_PASSAGES_OFFERED);
   return {
     ...first,
-    hits: pages.flatMap(({ hits }) => hits),
-    passages: parseReferenceQuery(first.search.typed).slice(0, MOST_PASSAGES_OFFERED),
-    books: booksStartingWith(first.search.typed),
+    hits: first.nearMisses && passages.length > 0 ? [] : pages.flatMap(({ hits }) => hits),
+    passages,
+    books: booksStartingWith(first.beforeRespelling),
   };
 }
 
@@ -52,7 +54,12 @@ export function useBibleSearch(
     queryKey: ['bundled', 'search', search],
     async queryFn({ pageParam, signal }): Promise<FoundPage> {
       await delay(TYPING_PAUSE_MS, { signal });
-      return { search, ...(await searchBible(bundled, search, pageParam)) };
+      const meant = { ...search, typed: await respell(bundled, search.typed) };
+      return {
+        search: meant,
+        beforeRespelling: search.typed,
+        ...(await searchBible(bundled, meant, pageParam)),
+      };
     },
     initialPageParam: FIRST_PAGE,
     getNextPageParam: ({ next }) => next,

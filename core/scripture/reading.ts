@@ -1,3 +1,4 @@
+import { nearestSpelling } from '../search/spelling';
 import { BOOK_CODES, type BookCode, bookName, chapterCount } from './books';
 import { formatRef, passageExists, type PassageRef, unpackRef, wholeChapter } from './passageRef';
 import type { Translation } from './translations';
@@ -36,14 +37,24 @@ export const quotation = (
 
 const SHORTEST_BOOK_PREFIX = 3;
 
-const compact = (text: string): string => text.toLowerCase().replace(/[\s.]/g, '');
+/** Shorter names are a slip away from ordinary words: "James" and "names". */
+const SHORTEST_MISSPELLED_BOOK = 9;
+const BOOK_ORDINALS = [/^(first|1st|i) /, /^(second|2nd|ii) /, /^(third|3rd|iii) /];
+
+const compact = (text: string): string =>
+  BOOK_ORDINALS.reduce(
+    (name, ordinal, index) => name.replace(ordinal, String(index + 1)),
+    text.trim().toLowerCase(),
+  ).replace(/[\s.]/g, '');
 
 /** "phil" is Philippians or Philemon, and "john" any of four books. */
 export function booksStartingWith(typed: string): BookCode[] {
   const prefix = compact(typed);
   if (prefix.length < SHORTEST_BOOK_PREFIX) return [];
-  return BOOK_CODES.filter((book) => {
-    const name = compact(bookName(book));
-    return name.startsWith(prefix) || name.replace(/^\d/, '').startsWith(prefix);
+  const names = BOOK_CODES.map((book) => compact(bookName(book)));
+  const meant = prefix.length >= SHORTEST_MISSPELLED_BOOK && nearestSpelling(prefix, names);
+  return BOOK_CODES.filter((_, index) => {
+    const name = names[index]!;
+    return name === meant || name.startsWith(prefix) || name.replace(/^\d/, '').startsWith(prefix);
   });
 }

@@ -1,4 +1,5 @@
 import { findReferences, type FoundReference } from './findReferences';
+import { passagesNamed } from './namedPassages';
 import type { PassageRef } from './passageRef';
 import { passagesOf } from './references/mention';
 import { parseTyped } from './references/parser';
@@ -25,4 +26,11 @@ export function parseReferenceQuery(query: string): PassageRef[] {
     if (coversAll(query, found)) return found.map(({ ref }) => ref);
   }
   return [];
+}
+
+/** What a search of the Bible offers first: a reference, one pasted along with its words, or a passage's familiar name. */
+export function passagesAskedFor(query: string): PassageRef[] {
+  const whole = parseReferenceQuery(query);
+  if (whole.length > 0) return whole;
+  return /\d:\d/.test(query) ? findReferences(query).map(({ ref }) => ref) : passagesNamed(query);
 }

@@ -25,6 +25,7 @@ export interface BibleQuery {
 
 const MOST_VERSES_RANKED = 800;
 const MOST_VERSES_OF_A_TELLING_WORD = 2500;
+const WORDS_IN_A_SAYING = 5;
 
 /** The stemmer leaves shorter words alone. It would cut the prefix "jes" to "je", so those are spelled out. */
 const SHORTEST_STEMMED = 3;
@@ -59,7 +60,8 @@ function nearMiss(terms: SearchTerm[], planned: PlannedTerm[]): string | null {
   const telling = planned.filter(
     ({ verseCount }) => verseCount > 0 && verseCount <= MOST_VERSES_OF_A_TELLING_WORD,
   );
-  if (telling.length < 2 || terms.some(({ quoted }) => quoted) || /\d/.test(words.join(''))) return null;
+  const tooSlight = telling.length < (words.length < WORDS_IN_A_SAYING ? 2 : 1);
+  if (tooSlight || terms.some(({ quoted }) => quoted) || /\d/.test(words.join(''))) return null;
   return ftsAny([...telling.map(({ asTyped }) => asTyped), ...windowed(words, 3).map(ftsPhrase)]);
 }
 

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { sql } from 'drizzle-orm';
-import { countBibleMatches, FIRST_PAGE, searchBible } from '../../../app/db/bibleSearch';
+import { countBibleMatches, FIRST_PAGE, respell, searchBible } from '../../../app/db/bibleSearch';
 import { testamentOf } from '../../../core/scripture/books';
 import { formatRef, packRef } from '../../../core/scripture/passageRef';
+import { booksStartingWith } from '../../../core/scripture/reading';
+import { passagesAskedFor } from '../../../core/scripture/referenceQuery';
 import { toFtsExpression } from '../../../core/search/ftsExpression';
 import { snippetParts } from '../../../core/search/snippet';
 import { bundled } from '../../support/bible';
@@ -105,6 +107,39 @@ test('wording from a translation that is not bundled gets the closest verses, an
   expect([page.nearMisses, names(page.hits)[0]]).toEqual([true, 'Philippians 4:13']);
 });
 
+test('a saying with one telling word still gets the closest verses', async () => {
+  expect(names((await firstPage('come to me all who are weary')).hits).slice(0, 3)).toContain(
+    'Matthew 11:28',
+  );
+});
+
+test.each([
+  ['The Lord is my Shepard', 'The Lord is my shepherd'],
+  ['beleive rightousness', 'believe righteousness'],
+  ['Nebuchadnezer', 'nebuchadnezzar'],
+])('%j is searched as %j', async (typed, meant) => expect(await respell(bundled, typed)).toBe(meant));
+
+test.each(['shephe', '"shepard"', 'shepherdings', 'dont fear', 'smartphone'])(
+  '%j is searched as typed',
+  async (typed) => expect(await respell(bundled, typed)).toBe(typed),
+);
+
+test.each([
+  ['The Lord’s Prayer', ['Matthew 6:9–13']],
+  ['parable of the prodigal son', ['Luke 15:11–32']],
+  ['Jesus wept. — John 11:35 (WEB)', ['John 11:35']],
+  ['prayer', []],
+])('%j offers %j first', (typed, passages) =>
+  expect(passagesAskedFor(typed).map(formatRef)).toEqual(passages),
+);
+
+test.each([
+  ['First John', ['1JN']],
+  ['Phillipians', ['PHP']],
+  ['Revelations', ['REV']],
+  ['names', []],
+])('%j offers the books %j', (typed, books) => expect(booksStartingWith(typed)).toEqual(books));
+
 test.each(['shepherd', 'holy spirit', 'forgave', 'in the beginning'])(
   'the pages of “%s” add up to its count, with no verse twice',
   async (typed) => {
@@ -148,6 +183,8 @@ test('no string makes search throw', async () => {
   );
   await fc.assert(
     fc.asyncProperty(typedText, async (typed) => {
+      await respell(bundled, typed);
+      passagesAskedFor(typed);
       const { hits, nearMisses } = await firstPage(typed, { scope: 'JHN' });
       expect(Math.min(await count(typed, { scope: 'JHN' }), 20)).toBe(nearMisses ? 0 : hits.length);
       await bundled.values(sql`SELECT 1 FROM verse_search(${toFtsExpression(typed) ?? 'lamb'}) LIMIT 1`);

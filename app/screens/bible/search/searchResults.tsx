@@ -18,15 +18,25 @@ import { ScopeChips } from './scopeChips';
 
 const renderHit = ({ item }: { item: VerseHit }): ReactElement => <HitRow hit={item} />;
 
-function Tally({ outcome, onReorder }: { outcome: SearchOutcome; onReorder: () => void }): ReactElement {
-  const { search, hits, nearMisses, rankable } = outcome;
+interface TallyProps {
+  outcome: SearchOutcome;
+  onReorder: () => void;
+  onWiden: () => void;
+}
+
+function Tally({ outcome, onReorder, onWiden }: TallyProps): ReactElement {
+  const { search, beforeRespelling, hits, nearMisses, rankable } = outcome;
   const count = useMatchCount(search);
   const tally = count === undefined ? '' : plural(count, 'verse');
   return (
     <View style={[layout.wrap, styles.tally]}>
       <Text variant="secondary" tone="hint" aria-live="polite" style={layout.shrink}>
+        {search.typed !== beforeRespelling && `Showing “${search.typed.trim()}”. `}
         {nearMisses ? 'No verse has every word. These come closest.' : tally}
       </Text>
+      {nearMisses && search.scope !== 'all' && (
+        <Button kind="outlined" label="Search the whole Bible" onPress={onWiden} style={styles.widen} />
+      )}
       {rankable && !nearMisses && hits.length > 1 && (
         <Button
           kind="text"
@@ -58,6 +68,8 @@ export function SearchResults({ typed }: { typed: string }): ReactElement {
   const [inBibleOrder, setInBibleOrder] = useState(false);
   const results = useBibleSearch({ typed, scope, inBibleOrder });
 
+  const widen = (): void => setScope('all');
+
   function renderOutcome(outcome: SearchOutcome): ReactElement {
     const { search, passages, books, hits } = outcome;
     const offersPlaces = passages.length + books.length > 0;
@@ -80,12 +92,12 @@ export function SearchResults({ typed }: { typed: string }): ReactElement {
             {books.map((book) => (
               <BookRow key={book} book={book} />
             ))}
-            {hits.length > 0 && <Tally outcome={outcome} onReorder={() => setInBibleOrder(!inBibleOrder)} />}
+            {hits.length > 0 && (
+              <Tally outcome={outcome} onReorder={() => setInBibleOrder(!inBibleOrder)} onWiden={widen} />
+            )}
           </View>
         }
-        ListEmptyComponent={
-          offersPlaces ? null : <NothingFound search={search} onWiden={() => setScope('all')} />
-        }
+        ListEmptyComponent={offersPlaces ? null : <NothingFound search={search} onWiden={widen} />}
       />
     );
   }
@@ -104,5 +116,6 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.section },
   header: { gap: SPACE.sm, paddingTop: SPACE.xs },
   tally: { justifyContent: 'space-between', alignContent: 'center', minHeight: TARGET },
+  widen: { marginBottom: SPACE.md },
   order: { marginRight: -SPACE.md },
 });
