@@ -16,6 +16,8 @@ export function themedSheet<T extends StyleSheet.NamedStyles<T>>(build: (palette
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** In a `wrap`, takes the spare room, and sends its neighbors to the next line before it breaks. */
+  lead: { flexGrow: 1, flexShrink: 1 },
   gutter: { paddingHorizontal: SPACE.gutter },
   stack: { gap: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

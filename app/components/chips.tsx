@@ -84,7 +84,7 @@ export function ChipTabs<T>(props: ChoiceProps<T>): ReactElement {
 }
 
 const useSheet = themedSheet((palette) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACE.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,9 +12,18 @@ interface Props {
   tone?: Tone;
 }
 
-/** Decoration: the control around it carries the name. */
+/** Decoration: the control around it carries the name. The smallest size stands in a line of text, and grows with it. */
 export function Icon({ name, size = 'row', tone = 'text' }: Props): ReactElement {
-  return <Ionicons name={name} size={ICON_SIZE[size]} color={usePalette()[tone]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={ICON_SIZE[size]}
+      color={usePalette()[tone]}
+      allowFontScaling={size === 'meta'}
+      maxFontSizeMultiplier={2}
+      aria-hidden
+    />
+  );
 }
 
 const MATERIAL_NAMES: Record<string, IconName> = {

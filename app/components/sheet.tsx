@@ -3,13 +3,15 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use, useEffect } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, RADIUS, SPACE, TARGET } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
 import { IconButton } from './button';
+import { useCoverPage } from './coveringSheets';
 import { Text } from './text';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -19,19 +21,27 @@ export interface SheetProps {
   onDismiss: () => void;
   /** Leaves the page behind it in view and in use. */
   withoutScrim?: boolean;
+  /** Told how much of the page it covers. */
+  onHeight?: (height: number) => void;
   children?: ReactNode;
 }
+
+/** A page that stays in use must stay in reach, however large the text. */
+const MOST_OF_PAGE_IN_USE = 0.55;
 
 const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
   <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Dismiss" />
 );
 
-function OpenSheet({ title, onDismiss, withoutScrim, children }: SheetProps): ReactElement {
+function OpenSheet({ title, onDismiss, withoutScrim, onHeight, children }: SheetProps): ReactElement {
   const styles = useSheet();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const tallest = withoutScrim ? height * MOST_OF_PAGE_IN_USE : undefined;
 
   useEffect(() => Keyboard.dismiss(), []);
   useAndroidBack(onDismiss);
+  useCoverPage(!withoutScrim);
 
   // The library's own container, handle and background each pose as a slider, hiding the rows from a screen reader.
   return (
@@ -40,6 +50,7 @@ function OpenSheet({ title, onDismiss, withoutScrim, children }: SheetProps): Re
       enableOverDrag={false}
       onClose={onDismiss}
       topInset={insets.top + TARGET}
+      maxDynamicContentSize={tallest}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
@@ -53,11 +64,19 @@ function OpenSheet({ title, onDismiss, withoutScrim, children }: SheetProps): Re
           role="dialog"
           aria-label={title}
           aria-modal={!withoutScrim}
+          onAccessibilityEscape={onDismiss}
+          onLayout={({ nativeEvent }) => onHeight?.(Math.min(nativeEvent.layout.height, tallest ?? height))}
           style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
         >
           <View style={styles.grip} />
           <View style={layout.row}>
-            <Text variant="serifSubtitle" role="heading" numberOfLines={2} style={layout.fill}>
+            <Text
+              variant="serifSubtitle"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+              style={layout.fill}
+            >
               {title}
             </Text>
             <IconButton label="Close" icon="close" onPress={onDismiss} style={styles.close} />
@@ -71,9 +90,13 @@ function OpenSheet({ title, onDismiss, withoutScrim, children }: SheetProps): Re
 
 /** As tall as its content, scrolling past the screen's height. Typing belongs in a dialog, not here. */
 export function Sheet(props: SheetProps): ReactElement | null {
+  // A portal draws outside the screen, where there would be no stack to push on.
+  const navigation = use(NavigationContext);
   return props.visible ? (
     <Portal>
-      <OpenSheet {...props} />
+      <NavigationContext value={navigation}>
+        <OpenSheet {...props} />
+      </NavigationContext>
     </Portal>
   ) : null;
 }

@@ -1,18 +1,34 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactElement, useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useIsPageCovered } from '../components/coveringSheets';
 import { paperIcon } from '../components/icon';
 import { NoticeBar } from '../screens/shared/noticeBar';
 import type { Routes } from '../screens/shared/routes';
 import { usePreference } from '../store/services';
+import { layout } from '../styles';
 import { THEMES } from '../theme';
 import { RootStack } from './stack';
 import { useReminderOpening } from './useReminderOpening';
 
 const PAPER_SETTINGS = { icon: paperIcon };
+
+function BehindSheets({ children }: { children: ReactNode }): ReactElement {
+  const covered = useIsPageCovered();
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      style={layout.fill}
+    >
+      {children}
+    </View>
+  );
+}
 
 export function Shell(): ReactElement {
   const [chosen] = usePreference('theme');
@@ -34,7 +50,9 @@ export function Shell(): ReactElement {
     >
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        <RootStack />
+        <BehindSheets>
+          <RootStack />
+        </BehindSheets>
         <NoticeBar />
       </PaperProvider>
     </NavigationContainer>

@@ -40,7 +40,8 @@ test('check 8: in airplane mode, a search for “shepherd” finds Psalm 23:1', 
   await tab(page, 'Book').click();
   await button(page, 'Hebrews').click();
   await expect(shown(page, '1 verse')).toBeVisible();
-  await search(page, 'the Lord is my shepherd');
+  await search(page, 'the Lord is my shepard');
+  await expect(shown(page, /^Showing “the Lord is my shepherd”\. No verse has every word/)).toBeVisible();
   await button(page, 'Search the whole Bible').click();
   await expect(psalm).toContainText('KJV wording');
   await psalm.click();
@@ -93,7 +94,12 @@ test('a range is copied, saved, annotated and highlighted, then managed in Saved
   await button(page, 'Save').click();
   await withBoth(radio(page, 'Highlight green'));
   await expect(verse(page, 15)).toHaveAccessibleName(/Highlighted green\. Has a note\. Saved\./);
+
+  // On a page this short, as with very large text, the sheet must scroll to leave the next verse in reach.
+  const fullSize = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 400 });
   await withBoth(button(page, 'Copy'));
+  await page.setViewportSize(fullSize);
   await expect(shown(page, 'Copied Genesis 1:14–15')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^God said, .* it was so\.\n— Genesis 1:14–15 \(WEB\)$/,

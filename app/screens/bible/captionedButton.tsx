@@ -8,6 +8,8 @@ interface Props extends Pick<ComponentProps<typeof Touchable>, 'role' | 'aria-ch
   caption: string;
   /** What a screen reader calls it, where the caption alone would not do. */
   label?: string;
+  /** For a caption that only repeats what the picture shows. */
+  maxFontSizeMultiplier?: number;
   onPress: () => void;
   /** The picture above the caption. */
   children: ReactNode;
@@ -18,6 +20,7 @@ const CAPTION_WIDTH = 60;
 export function CaptionedButton({
   caption,
   label = caption,
+  maxFontSizeMultiplier,
   onPress,
   children,
   style,
@@ -27,7 +30,13 @@ export function CaptionedButton({
   return (
     <Touchable {...rest} label={label} onPress={() => onPress()} style={[styles.button, style]}>
       {children}
-      <Text variant="meta" tone="hint" centered style={{ maxWidth: CAPTION_WIDTH * fontScale }}>
+      <Text
+        variant="meta"
+        tone="hint"
+        centered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={{ maxWidth: CAPTION_WIDTH * fontScale }}
+      >
         {caption}
       </Text>
     </Touchable>

@@ -18,7 +18,7 @@ interface Props {
 export function ChapterGrid({ book, current, onPick }: Props): ReactElement {
   const styles = useSheet();
   return (
-    <TileGrid items={range(1, chapterCount(book) + 1)} narrowestTile={60}>
+    <TileGrid items={range(1, chapterCount(book) + 1)} narrowestTile={60} widestLabel={38}>
       {(chapter) => {
         const isCurrent = current?.book === book && current.chapter === chapter;
         return (

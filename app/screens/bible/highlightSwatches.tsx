@@ -17,6 +17,9 @@ interface Props {
   onClear?: () => void;
 }
 
+/** Past this text size the swatches would take a second row. */
+const ONE_ROW_SCALE = 1.5;
+
 export function HighlightSwatches({ current, onPick, onClear }: Props): ReactElement {
   const styles = useSheet();
   return (
@@ -27,6 +30,7 @@ export function HighlightSwatches({ current, onPick, onClear }: Props): ReactEle
           role="radio"
           aria-checked={color === current}
           caption={HIGHLIGHTS[color].label}
+          maxFontSizeMultiplier={ONE_ROW_SCALE}
           label={`Highlight ${color}`}
           onPress={() => onPick(color)}
         >
@@ -38,7 +42,12 @@ export function HighlightSwatches({ current, onPick, onClear }: Props): ReactEle
         </CaptionedButton>
       ))}
       {onClear && (
-        <CaptionedButton caption="Clear" label="Clear highlight" onPress={onClear}>
+        <CaptionedButton
+          caption="Clear"
+          label="Clear highlight"
+          maxFontSizeMultiplier={ONE_ROW_SCALE}
+          onPress={onClear}
+        >
           <View style={[styles.disc, styles.blank]}>
             <Icon name="close" tone="hint" />
           </View>

@@ -30,8 +30,8 @@ export function PassageCard({ passage, caption, children }: Props): ReactElement
         onPress={() => router.navigate('Reader', { passage })}
         style={styles.passage}
       >
-        <View style={layout.row}>
-          <Text variant="serifLabel" style={layout.fill}>
+        <View style={layout.wrap}>
+          <Text variant="serifLabel" style={layout.lead}>
             {formatRef(passage)}
           </Text>
           <Text variant="meta" tone="hint">

@@ -4,8 +4,9 @@ import { CONTENT_WIDTH, SPACE } from '../../constants/layout';
 
 interface Props<T> {
   items: readonly T[];
-  /** At the usual text size; larger text gets fewer columns. */
   narrowestTile: number;
+  /** At the usual text size; larger text gets fewer columns. */
+  widestLabel?: number;
   children: (item: T) => ReactElement;
 }
 
@@ -15,11 +16,15 @@ const HALF_GAP = SPACE.xs;
 export function TileGrid<T extends string | number>({
   items,
   narrowestTile,
+  widestLabel = narrowestTile,
   children,
 }: Props<T>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, CONTENT_WIDTH) - 2 * (SPACE.gutter - HALF_GAP);
-  const columns = Math.max(1, Math.floor(room / (narrowestTile * Math.max(1, fontScale) + 2 * HALF_GAP)));
+  const columns = Math.max(
+    1,
+    Math.floor(room / (Math.max(narrowestTile, widestLabel * fontScale) + 2 * HALF_GAP)),
+  );
   return (
     <View style={styles.grid}>
       {items.map((item) => (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatNoteDate } from '../../../core/library/noteDate';
 import { formatRef } from '../../../core/scripture/passageRef';
 import { IconButton } from '../../components/button';
@@ -20,6 +20,9 @@ export const KIND_NAMES: Record<MarkKind, string> = {
   note: 'Note',
 };
 
+/** With less room, the buttons would break a book's name in two, so they go beneath. */
+const WIDTH_FOR_BUTTONS_BESIDE = 270;
+
 interface Props {
   mark: Mark;
   onEdit: (mark: Mark) => void;
@@ -29,6 +32,8 @@ interface Props {
 export function MarkRow({ mark, onEdit, onDelete }: Props): ReactElement {
   const styles = useSheet();
   const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
+  const beside = width / fontScale >= WIDTH_FOR_BUTTONS_BESIDE;
   const { ref: passage } = mark;
   const quoted = usePassageText(passage).data;
   const highlight = mark.kind === 'highlight' ? HIGHLIGHTS[mark.color] : null;
@@ -44,7 +49,7 @@ export function MarkRow({ mark, onEdit, onDelete }: Props): ReactElement {
         onPress={() => router.navigate('Reader', { passage })}
         style={styles.body}
       >
-        <View style={styles.title}>
+        <View style={beside && styles.title}>
           <Text variant="serifLabel">{formatRef(passage)}</Text>
           <Text variant="meta" tone="hint">
             {kind} · {formatNoteDate(markedAt(mark))}
@@ -59,7 +64,7 @@ export function MarkRow({ mark, onEdit, onDelete }: Props): ReactElement {
           <PassageQuote passage={passage} numberOfLines={4} />
         </View>
       </Touchable>
-      <View style={styles.actions}>
+      <View style={beside ? styles.actions : styles.actionsBeneath}>
         <IconButton
           label={`Edit ${name}`}
           icon={highlight ? 'color-palette-outline' : 'create-outline'}
@@ -88,4 +93,10 @@ const useSheet = themedSheet((palette) => ({
     backgroundColor: palette.card,
   },
   actions: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, flexDirection: 'row' },
+  actionsBeneath: {
+    flexDirection: 'row',
+    alignSelf: 'flex-end',
+    marginTop: -SPACE.lg,
+    marginRight: SPACE.sm,
+  },
 }));

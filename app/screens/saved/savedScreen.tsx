@@ -35,22 +35,21 @@ function MarkList({ marks }: { marks: Mark[] }): ReactElement {
   return (
     <>
       <FilterBar filter={filter} onChange={setFilter} />
-      {shown.length > 0 ? (
-        <FlashList
-          key={JSON.stringify(filter)}
-          data={shown}
-          keyExtractor={({ id }) => id}
-          getItemType={({ kind }) => kind}
-          renderItem={({ item }) => <MarkRow mark={item} onEdit={setEditing} onDelete={remove.run} />}
-          maintainVisibleContentPosition={FOLLOW_THE_TOP}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
-      ) : (
-        <EmptyState icon="search-outline" title="Nothing saved matches">
-          <Button kind="outlined" label="Show everything" onPress={() => setFilter(EVERYTHING)} />
-        </EmptyState>
-      )}
+      <FlashList
+        key={JSON.stringify(filter)}
+        data={shown}
+        keyExtractor={({ id }) => id}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <MarkRow mark={item} onEdit={setEditing} onDelete={remove.run} />}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" title="Nothing saved matches">
+            <Button kind="outlined" label="Show everything" onPress={() => setFilter(EVERYTHING)} />
+          </EmptyState>
+        }
+      />
       {editing && <MarkEditor mark={editing} onDone={() => setEditing(null)} />}
     </>
   );

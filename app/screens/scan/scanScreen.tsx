@@ -7,7 +7,6 @@ import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { CameraRefused } from '../../ports/photoSource';
 import { useServices } from '../../store/services';
-import { layout } from '../../styles';
 import { usePalette } from '../../theme';
 import { Page } from '../shared/page';
 import { useRouter } from '../shared/routes';
@@ -41,25 +40,10 @@ export function ScanScreen(): ReactElement {
     );
   }
   return (
-    <Page
-      title="Scan"
-      footer={
-        <Button
-          kind="text"
-          label="Enter a reference instead"
-          onPress={() => router.navigate('ScanReview', {})}
-        />
-      }
-    >
-      <View style={layout.stack}>
-        <Text variant="heading" role="heading">
-          Find a printed passage
-        </Text>
-        <Text tone="hint">
-          Fill the frame with the verses you want, flat and in good light. Your own translation is fine, and
-          no reference needs to be in view.
-        </Text>
-      </View>
+    <Page title="Scan">
+      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+        Find a printed passage
+      </Text>
       {failure ? (
         <Banner kind="problem" message={messageFor(failure)}>
           {failure instanceof CameraRefused && (
@@ -71,9 +55,18 @@ export function ScanScreen(): ReactElement {
         <OriginTile label="Camera" icon="camera-outline" onPress={() => start('camera')} />
         <OriginTile label="Gallery" icon="images-outline" onPress={() => start('gallery')} />
       </View>
+      <Text tone="hint">
+        Fill the frame with the verses you want, flat and in good light. Your own translation is fine, and no
+        reference needs to be in view.
+      </Text>
       <Banner
         icon="lock-closed-outline"
         message="The photo is read on this phone and never uploaded. Sundayleaf keeps no copy."
+      />
+      <Button
+        kind="text"
+        label="Enter a reference instead"
+        onPress={() => router.navigate('ScanReview', {})}
       />
     </Page>
   );

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Button } from '../../components/button';
@@ -16,6 +16,16 @@ const LIFT = 84;
 const durationOf = (message: string, hasAction: boolean): number =>
   Math.max(hasAction ? 7000 : 3000, message.length * 70);
 
+function watchKeyboard(onChange: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+const keyboardHeight = (): number => (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
+
 export function NoticeBar(): ReactElement | null {
   const { notices } = useServices();
   const notice = useStore(notices.store, ({ current }) => current);
@@ -23,6 +33,7 @@ export function NoticeBar(): ReactElement | null {
     notices.dismiss();
     await notice?.action?.run();
   });
+  const bottom = LIFT + useSyncExternalStore(watchKeyboard, keyboardHeight);
   if (!notice) return null;
 
   const { id, message, action } = notice;
@@ -32,7 +43,7 @@ export function NoticeBar(): ReactElement | null {
         visible
         duration={durationOf(message, Boolean(action))}
         onDismiss={notices.dismiss}
-        wrapperStyle={styles.place}
+        wrapperStyle={[styles.place, { bottom }]}
         style={styles.bar}
       >
         <View style={layout.row}>
@@ -49,7 +60,7 @@ export function NoticeBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: LIFT, alignSelf: 'center', maxWidth: CONTENT_WIDTH },
+  place: { alignSelf: 'center', maxWidth: CONTENT_WIDTH },
   bar: { marginHorizontal: SPACE.gutter, borderRadius: RADIUS.card },
   action: { marginVertical: -SPACE.md, marginRight: -SPACE.md },
 });

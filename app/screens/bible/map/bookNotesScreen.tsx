@@ -39,6 +39,7 @@ export function BookNotesScreen({ route }: ScreenProps<'BookNotes'>): ReactEleme
               data={notes}
               renderItem={renderNote}
               keyExtractor={({ id }) => id}
+              keyboardShouldPersistTaps="handled"
               contentContainerStyle={layout.gutter}
             />
           ) : (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shortName } from '../../../../core/scripture/divisions';
 import { formatChapter, type PassageRef } from '../../../../core/scripture/passageRef';
 import { IconButton } from '../../../components/button';
 import { Icon } from '../../../components/icon';
@@ -18,12 +19,19 @@ interface Props {
   onGoTo: (passage: PassageRef) => void;
 }
 
+const MOST_TITLE_SCALE = 1.5;
+/** Estimates, to tell when a book's full name would push the chapter's number out of sight. */
+const WIDTHS = { letter: 9.5, otherControls: 215 };
+
 export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
   const router = useRouter();
   const inFront = useIsFocused();
   const [sheet, setSheet] = useState<'chapter' | 'appearance' | null>(null);
   const close = (): void => setSheet(null);
   const title = formatChapter(passage.book, passage.chapter);
+  const { width, fontScale } = useWindowDimensions();
+  const fits =
+    title.length * WIDTHS.letter * Math.min(fontScale, MOST_TITLE_SCALE) <= width - WIDTHS.otherControls;
   return (
     <View style={styles.bar}>
       <IconButton label="Back" icon="chevron-back" onPress={() => router.goBack()} />
@@ -32,8 +40,13 @@ export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
         onPress={() => setSheet('chapter')}
         style={[layout.row, styles.title]}
       >
-        <Text variant="serifLabel" numberOfLines={2} maxFontSizeMultiplier={1.5} style={layout.shrink}>
-          {title}
+        <Text
+          variant="serifLabel"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MOST_TITLE_SCALE}
+          style={layout.shrink}
+        >
+          {fits ? title : `${shortName(passage.book)} ${passage.chapter}`}
         </Text>
         <Icon name="chevron-down" size="meta" tone="hint" />
       </Touchable>

@@ -23,10 +23,8 @@ interface Props {
   onDone: () => void;
 }
 
-/** The grip, title and padding that a sheet adds to its content. */
-const SHEET_FRAME = 88;
-
 const WIDTH_FOR_ONE_ROW = 360;
+const WIDTH_FOR_THREE_COLUMNS = 210;
 
 const NOTE_PREVIEW = /^(.{80}).+/u;
 
@@ -34,7 +32,8 @@ const previewOf = (note: string): string => note.replace(/\s+/g, ' ').replace(NO
 
 export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const narrow = width / fontScale < WIDTH_FOR_ONE_ROW;
+  const room = width / fontScale;
+  const column = room < WIDTH_FOR_THREE_COLUMNS ? styles.half : room < WIDTH_FOR_ONE_ROW && styles.third;
   const { paint, copy, share, makeCard } = useVerseActions(passage, onDone);
   const [draft, setDraft] = useState<MarkDraft | null>(null);
   const [comparing, setComparing] = useState(false);
@@ -55,11 +54,8 @@ export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props)
 
   return (
     <>
-      <Sheet visible withoutScrim title={formatRef(passage)} onDismiss={onDone}>
-        <View
-          style={styles.content}
-          onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height + SHEET_FRAME)}
-        >
+      <Sheet visible withoutScrim title={formatRef(passage)} onHeight={onHeight} onDismiss={onDone}>
+        <View style={styles.content}>
           <HighlightSwatches
             current={colorThroughout(marginalia.highlights, passage)}
             onPick={paint}
@@ -67,7 +63,7 @@ export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props)
           />
           <View style={styles.actions}>
             {actions.map(({ icon, ...action }) => (
-              <CaptionedButton key={icon} {...action} style={narrow && styles.third}>
+              <CaptionedButton key={icon} {...action} style={column}>
                 <Icon name={icon} size="action" />
               </CaptionedButton>
             ))}
@@ -103,4 +99,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.sm,
   },
   third: { minWidth: '33%' },
+  half: { minWidth: '50%' },
 });

@@ -21,8 +21,8 @@ export function HitRow({ hit: { ref: passage, snippet, translation } }: { hit: V
       onPress={() => router.navigate('Reader', { passage })}
       style={useSheet().row}
     >
-      <View style={layout.row}>
-        <Text variant="serifLabel" style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text variant="serifLabel" style={layout.lead}>
           {formatRef(passage)}
         </Text>
         {translation !== open && (
