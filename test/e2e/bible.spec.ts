@@ -72,6 +72,11 @@ test('check 9: a yellow highlight outlasts a restart and is listed in Saved', as
   await expect(radio(page, 'Highlight yellow')).toBeChecked();
   await expectAccessible(page);
 
+  // On a page this short, as with very large text, the sheet still leaves verses in reach.
+  await page.setViewportSize({ ...page.viewportSize(), height: 360 });
+  const sheetTop = async () => (await page.getByRole('dialog').boundingBox()).y / 360;
+  await expect.poll(sheetTop).toBeCloseTo(0.45, 1);
+
   await button(page, 'Back').click();
   await tab(page, 'Saved').click();
   await expect(button(page, 'Genesis 2:1, Yellow highlight')).toContainText('Thus the heavens');
@@ -94,12 +99,7 @@ test('a range is copied, saved, annotated and highlighted, then managed in Saved
   await button(page, 'Save').click();
   await withBoth(radio(page, 'Highlight green'));
   await expect(verse(page, 15)).toHaveAccessibleName(/Highlighted green\. Has a note\. Saved\./);
-
-  // On a page this short, as with very large text, the sheet must scroll to leave the next verse in reach.
-  const fullSize = page.viewportSize();
-  await page.setViewportSize({ width: 320, height: 400 });
   await withBoth(button(page, 'Copy'));
-  await page.setViewportSize(fullSize);
   await expect(shown(page, 'Copied Genesis 1:14–15')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
     /^God said, .* it was so\.\n— Genesis 1:14–15 \(WEB\)$/,

@@ -34,10 +34,12 @@ export function PassageCard({ passage, caption, children }: Props): ReactElement
           <Text variant="serifLabel" style={layout.lead}>
             {formatRef(passage)}
           </Text>
-          <Text variant="meta" tone="hint">
-            {quoted?.translation}
-          </Text>
-          <Icon name="chevron-forward" size="inline" tone="inactive" />
+          <View style={layout.row}>
+            <Text variant="meta" tone="hint">
+              {quoted?.translation}
+            </Text>
+            <Icon name="chevron-forward" size="inline" tone="inactive" />
+          </View>
         </View>
         {caption ? (
           <Text variant="meta" tone="hint">
