@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
 import { Icon, type IconName } from './icon';
@@ -69,9 +70,24 @@ export function ChipChoice<T>(props: ChoiceProps<T>): ReactElement {
 /** Tabs in one scrolling line, from edge to edge; it brings its own gutter. */
 export function ChipTabs<T>(props: ChoiceProps<T>): ReactElement {
   const styles = useSheet();
+  const still = useReducedMotion();
+  const line = useRef<ScrollView>(null);
+  const widths = useRef({ content: 0, shown: 0 });
+  const position = props.options.findIndex(({ value }) => value === props.value);
+  const along = position / Math.max(1, props.options.length - 1);
+
+  // The line scrolls as far along as the chosen tab is, which keeps that tab in view.
+  useEffect(() => {
+    const hidden = widths.current.content - widths.current.shown;
+    if (hidden > 0 && along >= 0) line.current?.scrollTo({ x: along * hidden, animated: !still });
+  }, [along, still]);
+
   return (
     <ScrollView
+      ref={line}
       horizontal
+      onLayout={({ nativeEvent }) => (widths.current.shown = nativeEvent.layout.width)}
+      onContentSizeChange={(width) => (widths.current.content = width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.tabs}

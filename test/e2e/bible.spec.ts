@@ -37,6 +37,8 @@ test('check 8: in airplane mode, a search for “shepherd” finds Psalm 23:1', 
     expect(await button(page, /^Revelation 7:17,/).count()).toBe(1);
   }).toPass({ intervals: [100] });
 
+  await tab(page, 'New Testament').dispatchEvent('click');
+  await expect(tab(page, 'New Testament')).toBeInViewport({ ratio: 0.98 });
   await tab(page, 'Book').click();
   await button(page, 'Hebrews').click();
   await expect(shown(page, '1 verse')).toBeVisible();
