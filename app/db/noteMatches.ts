@@ -1,4 +1,4 @@
-import { and, type SQL, sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import type { NoteQuery, Phrase } from '../../core/library/noteQuery';
 import { ftsPhrase } from '../../core/search/ftsExpression';
 import type { Db } from './db';
@@ -6,41 +6,68 @@ import { type NoteFilter, passesFilter, type Slice } from './noteLists';
 import { touchesAny } from './noteReferences';
 import { NOTE_PART, ROWS_PER_KEY } from './schema';
 
-const KEY = sql.raw(`rowid / ${ROWS_PER_KEY}`);
-const PART = sql.raw(`rowid % ${ROWS_PER_KEY}`);
-
 export interface NoteMatch {
   id: string;
   /** The bits of the parts that hold the match. */
   parts: number;
 }
 
-const rowsWith = ({ words, prefix }: Phrase): SQL =>
-  sql`note_search(${ftsPhrase(words) + (prefix ? '*' : '')})`;
+/** At each note's key, the bits of the parts that were found. */
+type PartsByKey = Uint8Array;
 
-/** Each gives rows of a note's key, a part of it, and whether the words are scattered. */
-function matchSources({ whole, terms, initials, passages }: NoteQuery): SQL[] {
-  const wordForWord = sql`SELECT ${KEY}, ${PART}, 0 FROM ${rowsWith(whole)}`;
+const rowsWith = ({ words, prefix }: Phrase): SQL =>
+  sql`SELECT rowid FROM note_search(${ftsPhrase(words) + (prefix ? '*' : '')})`;
+
+const headingsWhere = (condition: SQL): SQL => sql`
+  SELECT key * ${ROWS_PER_KEY} + ${NOTE_PART.heading} FROM notes JOIN indexed_notes ON note_id = id
+  WHERE ${condition}`;
+
+/** `rows` selects row ids of the index. Grouping them in SQL would sort them, at several times the cost of the search. */
+async function partsIn(db: Db, rows: SQL): Promise<PartsByKey> {
+  const [found] = await db.values<[string, number | null]>(sql`
+    WITH found (id) AS (${rows})
+    SELECT json_group_array(id), (SELECT max(key) FROM indexed_notes) FROM found`);
+  const [ids, lastKey] = found!;
+  const parts = new Uint8Array((lastKey ?? 0) + 1);
+  (JSON.parse(ids) as number[]).forEach((id) => (parts[Math.floor(id / ROWS_PER_KEY)]! |= id % ROWS_PER_KEY));
+  return parts;
+}
+
+/** The rows that hold the query word for word, and the sets of rows that a note must otherwise be in all of. */
+function rowsFor({ whole, terms, initials, passages }: NoteQuery): { exact: SQL; loose: SQL[] } {
+  const exact = rowsWith(whole);
   if (passages.length > 0) {
-    return [
-      sql`${wordForWord} WHERE ${PART} = ${NOTE_PART.heading}`,
-      sql`SELECT key, part, 1 FROM note_references JOIN indexed_notes USING (note_id) WHERE ${touchesAny(passages)}`,
-    ];
+    const touching = sql`
+      SELECT key * ${ROWS_PER_KEY} + part FROM note_references JOIN indexed_notes USING (note_id)
+      WHERE ${touchesAny(passages)}`;
+    return { exact: sql`${exact} WHERE rowid % ${ROWS_PER_KEY} = ${NOTE_PART.heading}`, loose: [touching] };
   }
   if (initials) {
-    return [
-      wordForWord,
-      sql`SELECT key, 0, 0 FROM notes JOIN indexed_notes ON note_id = id WHERE ' ' || title LIKE ${`% ${initials}%`}`,
-    ];
+    const titled = headingsWhere(sql`' ' || title LIKE ${`% ${initials}%`}`);
+    return { exact: sql`${exact} UNION ALL ${titled}`, loose: [] };
   }
-  const [rarest, ...others] = terms;
-  if (rarest!.words.length === whole.words.length) return [wordForWord];
-  const holdsOthers = others.map((term) => sql`${KEY} IN (SELECT ${KEY} FROM ${rowsWith(term)})`);
-  return [
-    wordForWord,
-    sql`SELECT ${KEY}, ${PART}, 1 FROM ${rowsWith(rarest!)} WHERE ${and(...holdsOthers) ?? sql`true`}`,
-  ];
+  return { exact, loose: terms[0]!.words.length === whole.words.length ? [] : terms.map(rowsWith) };
 }
+
+const lowestBitPlace = (bits: number): number => 31 - Math.clz32(bits & -bits);
+
+/** The keys of the notes that match, in groups of equal rank, the best first. */
+function rankKeys(exact: PartsByKey, loose: PartsByKey[], allowed: PartsByKey | undefined): number[][] {
+  const [rarest, ...others] = loose;
+  const scattered = others.reduce((kept, next) => kept?.map((parts, key) => (next[key] ? parts : 0)), rarest);
+  const ranks: number[][] = [];
+  for (let key = 0; key < exact.length; key++) {
+    const found = exact[key] || (scattered?.[key] ?? 0) * ROWS_PER_KEY;
+    if (found && (!allowed || allowed[key])) (ranks[lowestBitPlace(found)] ??= []).push(key);
+  }
+  return ranks.filter(Boolean);
+}
+
+const inLibraryOrder = (db: Db, keys: number[], { limit, offset }: Slice): Promise<[string, number][]> =>
+  db.values(sql`
+    SELECT note_id, value FROM json_each(${JSON.stringify(keys)})
+    CROSS JOIN indexed_notes ON indexed_notes.key = value
+    ORDER BY precedence DESC, value DESC LIMIT ${limit} OFFSET ${offset}`);
 
 /**
  * Notes with the words side by side come before those with them scattered. Within each, a match in the title
@@ -50,21 +77,23 @@ export async function matchNotes(
   db: Db,
   query: NoteQuery,
   filter: NoteFilter,
-  { limit, offset }: Slice,
+  slice: Slice,
 ): Promise<{ total: number; matches: NoteMatch[] }> {
+  const rows = rowsFor(query);
   const passes = passesFilter(filter);
-  const filtered =
-    passes && sql`WHERE key IN (SELECT key FROM notes JOIN indexed_notes ON note_id = id WHERE ${passes})`;
-  const rows = await db.values<[string, number, number]>(sql`
-    WITH found (key, part, scattered) AS (${sql.join(matchSources(query), sql` UNION ALL `)}),
-    ranked AS MATERIALIZED (
-      SELECT key, min(scattered * ${ROWS_PER_KEY} + part) AS place,
-        coalesce(sum(part) FILTER (WHERE NOT scattered), sum(part)) AS parts
-      FROM found ${filtered} GROUP BY key
-    )
-    SELECT note_id, parts, (SELECT count(*) FROM ranked)
-    FROM ranked CROSS JOIN indexed_notes USING (key)
-    ORDER BY place, precedence DESC, key DESC
-    LIMIT ${limit} OFFSET ${offset}`);
-  return { total: rows[0]?.[2] ?? 0, matches: rows.map(([id, parts]) => ({ id, parts })) };
+  const exact = await partsIn(db, rows.exact);
+  const loose = await Promise.all(rows.loose.map((each) => partsIn(db, each)));
+  const allowed = passes && (await partsIn(db, headingsWhere(passes)));
+
+  const matches: NoteMatch[] = [];
+  let total = 0;
+  for (const keys of rankKeys(exact, loose, allowed)) {
+    const offset = Math.max(0, slice.offset - total);
+    const limit = Math.min(keys.length - offset, slice.limit - matches.length);
+    total += keys.length;
+    if (limit <= 0) continue;
+    for (const [id, key] of await inLibraryOrder(db, keys, { limit, offset }))
+      matches.push({ id, parts: exact[key] || loose[0]![key]! });
+  }
+  return { total, matches };
 }

@@ -4,7 +4,7 @@ import { type NoteQuery, parseNoteQuery } from '../../core/library/noteQuery';
 import { formatRef, type PassageRef } from '../../core/scripture/passageRef';
 import { MATCH_END, MATCH_START } from '../../core/search/snippet';
 import type { Db } from './db';
-import { readPartLines } from './indexedText';
+import { readPartLines, readTranscript } from './indexedText';
 import { listOf } from './listOf';
 import {
   listNotes,
@@ -24,7 +24,7 @@ const NOTES_PER_PAGE = 40;
 /** Fewer, since each may read a transcript for its snippet. */
 const HITS_PER_PAGE = 6;
 
-const EVERY_ROW: Slice = { limit: -1, offset: 0 };
+const EVERY_ROW: Slice = { limit: Infinity, offset: 0 };
 
 export interface NoteCriteria extends NoteFilter {
   /** As it was typed in the search field. */
@@ -67,7 +67,8 @@ async function passageExcerpt(db: Db, noteId: string, passages: PassageRef[]): P
 async function wordExcerpt(db: Db, { id, parts }: NoteMatch, query: NoteQuery): Promise<Excerpt | null> {
   const place = SHOWN_FIRST.find((part) => parts & NOTE_PART[part]);
   if (!place) return null;
-  const found = findExcerpt(await readPartLines(db, id, place), query);
+  const lines = place === 'transcript' ? readTranscript(db, id, query.whole) : readPartLines(db, id, place);
+  const found = findExcerpt(await lines, query);
   return found && { snippet: found.snippet, place, atSec: place === 'transcript' ? found.atSec : null };
 }
 

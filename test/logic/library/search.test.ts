@@ -97,6 +97,33 @@ test('of scattered words, the snippet shows where they are closest', async () =>
   expect(marked(hit)).toMatch(/^….* A \[shepherd\] carries his \[rod\]\. .*…$/);
 });
 
+test.each([
+  ['alpha', 0, /^\[Alpha\] opens\. And .*…$/],
+  ['omega', 900, /^….* week\. Last is \[omega\]$/],
+  ['start', 500, /^….* We \[started\] at the end of the text .*…$/],
+  ['"end"', 500, /^….* at the \[end\] of .*…$/],
+  ['"text"', 500, /^….* of the \[text\] .*…$/],
+  ['braces', 700, /^….* \[Braces\] ,\{"text":"x"\},\{ And .*…$/],
+  ['senor', 800, /^….* El \[Señor\]\. .*…$/],
+])('in a long transcript, %s is shown at its moment', async (typed, atSec, snippet) => {
+  const filler = Object.fromEntries(Array.from({ length: 900 }, (_, sec) => [sec, 'And so on each week.']));
+  const { search } = await libraryOf({
+    title: 'Long',
+    spoken: {
+      ...filler,
+      0: 'Alpha opens.',
+      200: 'An endless restart, in context.',
+      500: 'We started at the end of the text',
+      700: 'Braces ,{"text":"x"},{',
+      800: 'El Señor.',
+      900: 'Last is omega',
+    },
+  });
+
+  const [hit] = await search(typed);
+  expect([hit.excerpt.atSec, marked(hit)]).toEqual([atSec, expect.stringMatching(snippet)]);
+});
+
 test('the note stays listed at every key of its title', async () => {
   const title = 'The Prodigal’s long way home';
   const { titles } = await libraryOf({ title });
@@ -162,9 +189,10 @@ test('a reference finds the notes that touch it, however they name it', async ()
 });
 
 test('a search keeps to the filters, and its pages neither repeat nor skip', async () => {
-  const { library, titles } = await libraryOf({ title: 'Hope elsewhere', speaker: 'Ruth' });
+  const { library, titles } = await libraryOf({ title: 'Hope elsewhere', speaker: 'Chaplain' });
   const folderId = await addFolder(library.db, 'Advent');
-  for (const week of [1, 2, 3, 4, 5]) await addSermon(library.db, { title: `Hope ${week}`, folderId });
+  for (const title of ['Hope 1', 'Hope 2', 'Hope 3', 'Peace', 'Joy'])
+    await addSermon(library.db, { title, userText: 'hope', folderId });
   await indexStaleNotes(library);
   const criteria = { text: 'hope', folderId };
 
@@ -176,5 +204,5 @@ test('a search keeps to the filters, and its pages neither repeat nor skip', asy
   expect(pages.flatMap(({ notes }) => notes.map(({ id }) => id))).toEqual(
     await findNoteIds(library.db, criteria),
   );
-  expect(await titles('hope', { speaker: 'Ruth' })).toEqual(['Hope elsewhere']);
+  expect(await titles('hope', { speaker: 'Chaplain' })).toEqual(['Hope elsewhere']);
 });
