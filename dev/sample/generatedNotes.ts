@@ -10,7 +10,7 @@ import { sermonWriter } from './generatedSermon';
 
 const TEN_YEARS_MS = 3652 * 24 * 60 * 60 * 1000;
 const FOLDERS = ['Sunday mornings', 'Evening services', 'Small group', 'Conferences'];
-const SPEAKERS = ['Ruth Okafor', 'Daniel Kim', 'Miriam Vasquez', 'Tom Hale', 'Anil Joseph'];
+const SPEAKERS = ['Senior pastor', 'Associate pastor', 'Youth pastor', 'Chaplain', 'Guest speaker'];
 const SERIES = ['Advent', 'Lent', 'The Parables', 'Songs for the Road', 'Letters to a Young Church', null];
 const PINNED = 3;
 

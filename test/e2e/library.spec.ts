@@ -134,7 +134,7 @@ test('notes are found by speaker, date, reference and a word in a transcript', a
     );
     await addSermon(db, {
       title: 'More than conquerors',
-      speaker: 'Ruth Okafor',
+      speaker: 'Guest speaker',
       spoken: { ...spoken, 1500: 'My grandfather kept a lighthouse.' },
       result: {
         summary: 'Love holds.',
@@ -145,16 +145,16 @@ test('notes are found by speaker, date, reference and a word in a transcript', a
     await addSermon(db, { title: 'Sabbath' });
   });
   await fromMenu(page, 'Manna', 'Sermon details');
-  await field(page, 'Speaker').fill('ru');
-  await button(page, 'Ruth Okafor').click();
+  await field(page, 'Speaker').fill('gu');
+  await button(page, 'Guest speaker').click();
   await button(page, 'Date preached, Not set').click();
   await button(page, 'Previous year').click();
   await option(page, 'Sunday, January 4, 2026').click();
   await button(page, 'Save').click();
-  await expect(row(page, 'Manna, Jan 4, 2026, Ruth Okafor')).toBeVisible();
+  await expect(row(page, 'Manna, Jan 4, 2026, Guest speaker')).toBeVisible();
 
   await button(page, 'Speaker').click();
-  await option(page, 'Ruth Okafor').click();
+  await option(page, 'Guest speaker').click();
   await expect(row(page, 'Sabbath')).toHaveCount(0);
   await button(page, 'Date').click();
   await option(page, '2026').click();

@@ -80,7 +80,7 @@ test('a title counts once the user wrote it, and unreliable timing gives no mome
 
 test.each([
   ['typing', (db) => changeNote(db, 'a', { userText: 'more' }, now), ['typed']],
-  ['a new speaker', (db) => changeNote(db, 'a', { speaker: 'Ruth' }, now), ['heading']],
+  ['a new speaker', (db) => changeNote(db, 'a', { speaker: 'Chaplain' }, now), ['heading']],
   ['pinning', (db) => changeNote(db, 'a', { pinned: true }, now), []],
   ['a corrected summary', (db) => correctAiResult(db, 'a', { summary: 'x' }, now), ['ai']],
   ['a corrected transcript', (db) => correctAiResult(db, 'a', { transcript: [] }, now), ['transcript']],

@@ -73,14 +73,19 @@ describe('the list', () => {
       id: 'old',
       title: 'Old',
       madeAt: new Date(2026, 11, 31, 23, 59),
-      speaker: 'ruth okafor',
+      speaker: 'guest speaker',
     });
-    await addSermon(db, { title: 'Pinned', madeAt: new Date(2027, 0, 1), pinned: true, speaker: 'Tom Hale' });
+    await addSermon(db, {
+      title: 'Pinned',
+      madeAt: new Date(2027, 0, 1),
+      pinned: true,
+      speaker: 'Youth pastor',
+    });
     await addSermon(db, {
       title: 'New',
       madeAt: new Date(2027, 0, 9),
       preachedOn: '2019-04-21',
-      speaker: 'Ruth Okafor',
+      speaker: 'Guest speaker',
       series: 'Easter',
     });
     return db;
@@ -100,8 +105,8 @@ describe('the list', () => {
   test('filters combine, and a date is the one preached or else the local date made', async () => {
     const db = await threeSundays();
 
-    expect(await titles(db, { speaker: 'Ruth Okafor' })).toEqual(['New', 'Old']);
-    expect(await titles(db, { speaker: 'Ruth Okafor', series: 'Easter' })).toEqual(['New']);
+    expect(await titles(db, { speaker: 'Guest speaker' })).toEqual(['New', 'Old']);
+    expect(await titles(db, { speaker: 'Guest speaker', series: 'Easter' })).toEqual(['New']);
     expect(await listUsedMonths(db)).toEqual(['2019-04', '2026-12', '2027-01']);
     expect(await titles(db, { period: '2027' })).toEqual(['Pinned']);
     expect(await titles(db, { period: '2026-12' })).toEqual(['Old']);
@@ -111,9 +116,9 @@ describe('the list', () => {
   test('earlier speakers are suggested once each, the latest first', async () => {
     const earlier = await listUsedNames(await threeSundays(), 'speaker');
 
-    expect(suggestNames(earlier, '')).toEqual(['Ruth Okafor', 'Tom Hale']);
-    expect(suggestNames(earlier, ' HAL')).toEqual(['Tom Hale']);
-    expect(suggestNames(earlier, 'Tom Hale')).toEqual([]);
+    expect(suggestNames(earlier, '')).toEqual(['Guest speaker', 'Youth pastor']);
+    expect(suggestNames(earlier, ' PAS')).toEqual(['Youth pastor']);
+    expect(suggestNames(earlier, 'Youth pastor')).toEqual([]);
   });
 });
 

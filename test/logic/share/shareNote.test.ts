@@ -16,7 +16,7 @@ async function documentOf(sermon) {
 }
 
 const WHOLE = {
-  speaker: 'Ruth Okafor',
+  speaker: 'Guest speaker',
   preachedOn: '2026-11-01',
   userText: 'Call Dad',
   photos: [{ text: 'A slide' }],
@@ -36,7 +36,7 @@ test('by default the AI’s parts go out with the disclaimer and the Bible’s o
   await shareDocument(context, withParts(await documentOf(WHOLE), isSharedByDefault), 'text');
 
   expect(context.device.shareText.mock.calls[0][0].split('\n\n')).toEqual([
-    'At the tomb\nRuth Okafor · Nov 1, 2026',
+    'At the tomb\nGuest speaker · Nov 1, 2026',
     `SUMMARY\n(${AI_DISCLAIMER})`,
     'Grief is not doubt.',
     `SCRIPTURE\n(${AI_DISCLAIMER})`,
