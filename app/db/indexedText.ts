@@ -1,14 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { TranscriptSegment } from '../../core/jobs/result';
 import type { Phrase } from '../../core/library/noteQuery';
 import type { TimedLine } from '../../core/library/timedLine';
 import { paragraphsOf } from '../../core/notes/paragraphTimes';
 import type { Db } from './db';
-import { listPhotos } from './photos';
-import { aiResults, flashcards, type NotePart, notes } from './schema';
-
-const untimed = (texts: (string | null)[]): TimedLine[] =>
-  texts.flatMap((text) => (text ? [{ text, atSec: null }] : []));
+import { listOf } from './listOf';
+import type { NotePart } from './schema';
 
 /** No text can hold this, since JSON escapes its quotes. */
 const NEXT_SEGMENT = ',{"text":';
@@ -27,50 +24,66 @@ function segmentsAround(json: string, { words, prefix }: Phrase): string {
   return `[${json.slice(before + 1, after)}]`;
 }
 
-/** With `near`, it may give only the lines around that phrase: parsing whole sermons at each key is slow. */
-export async function readTranscript(db: Db, noteId: string, near?: Phrase): Promise<TimedLine[]> {
-  const [row] = await db.values<[string, number]>(
-    sql`SELECT transcript, has_timestamps FROM ai_results WHERE note_id = ${noteId}`,
-  );
-  if (!row) return [];
-  const [json, isTimed] = row;
-  const segments: TranscriptSegment[] = JSON.parse(near ? segmentsAround(json, near) : json);
-  return segments.map(({ text, startSec = null }) => ({ text, atSec: isTimed ? startSec : null }));
+interface PartReader {
+  table: 'notes' | 'ai_results';
+  /** One or two, which `lines` is handed. */
+  columns: string;
+  lines(row: [string, string | number], near?: Phrase): TimedLine[];
 }
 
-const READERS: Record<NotePart, (db: Db, noteId: string) => Promise<TimedLine[]>> = {
-  async heading(db, noteId) {
-    const { title, speaker, series, question } = notes;
-    const rows = await db
-      .select({ title, speaker, series, question })
-      .from(notes)
-      .where(eq(notes.id, noteId));
-    return untimed(rows.flatMap((row) => Object.values(row)));
+const untimed: PartReader['lines'] = ([json]) =>
+  (JSON.parse(json) as (string | string[] | null)[])
+    .flat()
+    .flatMap((text) => (text ? [{ text, atSec: null }] : []));
+
+const READERS: Record<NotePart, PartReader> = {
+  heading: { table: 'notes', columns: 'json_array(title, speaker, series, question)', lines: untimed },
+  typed: {
+    table: 'notes',
+    columns: 'user_text, paragraph_times',
+    lines: ([userText, times]) => paragraphsOf({ userText, paragraphTimes: JSON.parse(String(times)) }),
   },
-  async typed(db, noteId) {
-    const { userText, paragraphTimes } = notes;
-    const rows = await db.select({ userText, paragraphTimes }).from(notes).where(eq(notes.id, noteId));
-    return rows.flatMap(paragraphsOf);
+  ai: {
+    table: 'ai_results',
+    columns: 'json_array(summary, json(takeaways), json(insights), json(prompts), prayer)',
+    lines: untimed,
   },
-  async ai(db, noteId) {
-    const { summary, takeaways, insights, prompts, prayer } = aiResults;
-    const rows = await db
-      .select({ summary, takeaways, insights, prompts, prayer })
-      .from(aiResults)
-      .where(eq(aiResults.noteId, noteId));
-    return untimed(rows.flatMap((row) => Object.values(row).flat()));
+  slides: {
+    table: 'notes',
+    columns: `(
+      SELECT json_group_array(json_object('text', coalesce(text, ''), 'atSec', at_sec) ORDER BY created_at, rowid)
+      FROM attachments WHERE note_id = notes.id)`,
+    lines: ([json]) => JSON.parse(json),
   },
-  async slides(db, noteId) {
-    return (await listPhotos(db, noteId)).map(({ text, atSec }) => ({ text: text ?? '', atSec }));
+  cards: {
+    table: 'notes',
+    columns: '(SELECT json_group_array(json_array(front, back)) FROM flashcards WHERE note_id = notes.id)',
+    lines: untimed,
   },
-  async cards(db, noteId) {
-    const { front, back } = flashcards;
-    const rows = await db.select({ front, back }).from(flashcards).where(eq(flashcards.noteId, noteId));
-    return untimed(rows.flatMap((row) => Object.values(row)));
+  transcript: {
+    table: 'ai_results',
+    columns: 'transcript, has_timestamps',
+    lines([json, isTimed], near) {
+      const segments: TranscriptSegment[] = JSON.parse(near ? segmentsAround(json, near) : json);
+      return segments.map(({ text, startSec = null }) => ({ text, atSec: isTimed ? startSec : null }));
+    },
   },
-  transcript: readTranscript,
 };
 
-/** The words of one part of a note, as the index and search snippets both see them. */
-export const readPartLines = (db: Db, noteId: string, part: NotePart): Promise<TimedLine[]> =>
-  READERS[part](db, noteId);
+/**
+ * The words of one part of each note, as the index and search snippets both see them. With `near`, a transcript
+ * may be cut to the lines around that phrase: parsing whole sermons at each key is slow.
+ */
+export async function readPartLines(
+  db: Db,
+  noteIds: string[],
+  part: NotePart,
+  near?: Phrase,
+): Promise<Map<string, TimedLine[]>> {
+  const { table, columns, lines } = READERS[part];
+  const id = table === 'notes' ? 'id' : 'note_id';
+  const rows = await db.values<[string, string, string | number]>(
+    sql`${sql.raw(`SELECT ${id}, ${columns} FROM ${table} WHERE ${id}`)} IN ${listOf(noteIds)}`,
+  );
+  return new Map(rows.map(([noteId, ...row]) => [noteId, lines(row, near)]));
+}

@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, isNull, like, lt, or, type SQL, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit/object';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { zipObject } from 'es-toolkit/array';
 import { type Period, periodBounds } from '../../core/library/noteDate';
 import type { Db } from './db';
 import { folders, type Note, notes } from './schema';
@@ -17,6 +18,8 @@ const SUMMARY_FIELDS = [
   'preachedOn',
   'durationSec',
 ] as const;
+
+const SUMMARY_COLUMNS = sql.raw(SUMMARY_FIELDS.map((field) => `notes.${toSnakeCase(field)}`).join(', '));
 
 const HOME_ROWS = 5;
 
@@ -55,17 +58,19 @@ export const passesFilter = ({ folderId, speaker, series, period }: NoteFilter):
     period ? preachedWithin(period) : undefined,
   );
 
-export function selectSummaries(
+/** As plain SQL: the query builder takes several times as long to write this as SQLite does to run it. */
+export async function selectSummaries(
   db: Db,
   { where, order = LIBRARY_ORDER, slice }: { where: SQL | undefined; order?: SQL[]; slice?: Slice },
 ): Promise<NoteSummary[]> {
-  const all = db
-    .select({ ...pick(notes, SUMMARY_FIELDS), folderName: folders.name })
-    .from(notes)
-    .leftJoin(folders, eq(folders.id, notes.folderId))
-    .where(where)
-    .orderBy(...order);
-  return slice ? all.limit(slice.limit).offset(slice.offset) : all;
+  const rows = await db.values(sql`
+    SELECT ${SUMMARY_COLUMNS}, folders.name FROM notes LEFT JOIN folders ON folders.id = folder_id
+    WHERE ${where ?? sql`true`} ORDER BY ${sql.join(order, sql`, `)}
+    LIMIT ${slice?.limit ?? -1} OFFSET ${slice?.offset ?? 0}`);
+  return rows.map((row) => {
+    const fields = zipObject([...SUMMARY_FIELDS, 'folderName' as const], row);
+    return { ...fields, pinned: Boolean(fields.pinned) } as NoteSummary;
+  });
 }
 
 export const listNotes = (db: Db, filter: NoteFilter, slice: Slice): Promise<NoteSummary[]> =>

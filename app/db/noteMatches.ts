@@ -1,10 +1,11 @@
 import { type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import type { NoteQuery, Phrase } from '../../core/library/noteQuery';
 import { ftsPhrase } from '../../core/search/ftsExpression';
 import type { Db } from './db';
 import { type NoteFilter, passesFilter, type Slice } from './noteLists';
 import { touchesAny } from './noteReferences';
-import { NOTE_PART, ROWS_PER_KEY } from './schema';
+import { NOTE_PART, ROWS_PER_KEY } from './schema/noteIndex';
 
 export interface NoteMatch {
   id: string;
@@ -22,15 +23,24 @@ const headingsWhere = (condition: SQL): SQL => sql`
   SELECT key * ${ROWS_PER_KEY} + ${NOTE_PART.heading} FROM notes JOIN indexed_notes ON note_id = id
   WHERE ${condition}`;
 
+function groupByKey(rowIds: number[], lastKey: number): PartsByKey {
+  const parts = new Uint8Array(lastKey + 1);
+  // An import is looked up at each use, which is most of the cost of so small a loop.
+  const perKey = ROWS_PER_KEY;
+  for (let row = 0; row < rowIds.length; row++) {
+    const part = rowIds[row]! % perKey;
+    parts[(rowIds[row]! - part) / perKey]! |= part;
+  }
+  return parts;
+}
+
 /** `rows` selects row ids of the index. Grouping them in SQL would sort them, at several times the cost of the search. */
 async function partsIn(db: Db, rows: SQL): Promise<PartsByKey> {
   const [found] = await db.values<[string, number | null]>(sql`
     WITH found (id) AS (${rows})
     SELECT json_group_array(id), (SELECT max(key) FROM indexed_notes) FROM found`);
   const [ids, lastKey] = found!;
-  const parts = new Uint8Array((lastKey ?? 0) + 1);
-  (JSON.parse(ids) as number[]).forEach((id) => (parts[Math.floor(id / ROWS_PER_KEY)]! |= id % ROWS_PER_KEY));
-  return parts;
+  return groupByKey(JSON.parse(ids), lastKey ?? 0);
 }
 
 /** The rows that hold the query word for word, and the sets of rows that a note must otherwise be in all of. */
@@ -49,25 +59,35 @@ function rowsFor({ whole, terms, initials, passages }: NoteQuery): { exact: SQL;
   return { exact, loose: terms[0]!.words.length === whole.words.length ? [] : terms.map(rowsWith) };
 }
 
-const lowestBitPlace = (bits: number): number => 31 - Math.clz32(bits & -bits);
-
 /** The keys of the notes that match, in groups of equal rank, the best first. */
 function rankKeys(exact: PartsByKey, loose: PartsByKey[], allowed: PartsByKey | undefined): number[][] {
   const [rarest, ...others] = loose;
   const scattered = others.reduce((kept, next) => kept?.map((parts, key) => (next[key] ? parts : 0)), rarest);
-  const ranks: number[][] = [];
-  for (let key = 0; key < exact.length; key++) {
+  const ranks: Record<number, number[]> = {};
+  // The latest first, which is so near the Library's order that most are then turned away unsorted.
+  for (let key = exact.length - 1; key > 0; key--) {
     const found = exact[key] || (scattered?.[key] ?? 0) * ROWS_PER_KEY;
-    if (found && (!allowed || allowed[key])) (ranks[lowestBitPlace(found)] ??= []).push(key);
+    if (!found || (allowed && !allowed[key])) continue;
+    const lowestBit = found & -found;
+    (ranks[lowestBit] ??= []).push(key);
   }
-  return ranks.filter(Boolean);
+  return Object.values(ranks);
 }
 
-const inLibraryOrder = (db: Db, keys: number[], { limit, offset }: Slice): Promise<[string, number][]> =>
-  db.values(sql`
-    SELECT note_id, value FROM json_each(${JSON.stringify(keys)})
-    CROSS JOIN indexed_notes ON indexed_notes.key = value
-    ORDER BY precedence DESC, value DESC LIMIT ${limit} OFFSET ${offset}`);
+/** Each note's id and key. Only the ranks that the slice reaches are put in order. */
+function sliceOf(db: Db, ranks: number[][], { limit, offset }: Slice): Promise<[string, number][]> {
+  const reached: number[][] = [];
+  let count = 0;
+  for (const keys of ranks) {
+    if (count >= offset + limit) break;
+    reached.push(keys);
+    count += keys.length;
+  }
+  return db.values(sql`
+    SELECT note_id, hit.value FROM json_each(${JSON.stringify(reached)}) AS ranked
+    CROSS JOIN json_each(ranked.value) AS hit CROSS JOIN indexed_notes ON indexed_notes.key = hit.value
+    ORDER BY ranked.key, precedence DESC, hit.value DESC LIMIT ${Math.min(limit, count)} OFFSET ${offset}`);
+}
 
 /**
  * Notes with the words side by side come before those with them scattered. Within each, a match in the title
@@ -85,15 +105,10 @@ export async function matchNotes(
   const loose = await Promise.all(rows.loose.map((each) => partsIn(db, each)));
   const allowed = passes && (await partsIn(db, headingsWhere(passes)));
 
-  const matches: NoteMatch[] = [];
-  let total = 0;
-  for (const keys of rankKeys(exact, loose, allowed)) {
-    const offset = Math.max(0, slice.offset - total);
-    const limit = Math.min(keys.length - offset, slice.limit - matches.length);
-    total += keys.length;
-    if (limit <= 0) continue;
-    for (const [id, key] of await inLibraryOrder(db, keys, { limit, offset }))
-      matches.push({ id, parts: exact[key] || loose[0]![key]! });
-  }
-  return { total, matches };
+  const ranks = rankKeys(exact, loose, allowed);
+  const page = await sliceOf(db, ranks, slice);
+  return {
+    total: sumBy(ranks, (keys) => keys.length),
+    matches: page.map(([id, key]) => ({ id, parts: exact[key] || loose[0]![key]! })),
+  };
 }

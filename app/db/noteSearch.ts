@@ -1,10 +1,12 @@
 import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { findExcerpt } from '../../core/library/excerpt';
 import { type NoteQuery, parseNoteQuery } from '../../core/library/noteQuery';
 import { formatRef, type PassageRef } from '../../core/scripture/passageRef';
 import { MATCH_END, MATCH_START } from '../../core/search/snippet';
 import type { Db } from './db';
-import { readPartLines, readTranscript } from './indexedText';
+import { readPartLines } from './indexedText';
 import { listOf } from './listOf';
 import {
   listNotes,
@@ -53,28 +55,34 @@ export interface NotePage {
 
 export const pageSizeFor = ({ text }: NoteCriteria): number => (text ? HITS_PER_PAGE : NOTES_PER_PAGE);
 
-async function passageExcerpt(db: Db, noteId: string, passages: PassageRef[]): Promise<Excerpt | null> {
-  const mentions = await db
+type ExcerptsByNote = Record<string, Excerpt>;
+
+async function passageExcerpts(db: Db, noteIds: string[], passages: PassageRef[]): Promise<ExcerptsByNote> {
+  if (passages.length === 0) return {};
+  const all = await db
     .select()
     .from(noteReferences)
-    .where(and(eq(noteReferences.noteId, noteId), touchesAny(passages)))
+    .where(and(inArray(noteReferences.noteId, listOf(noteIds)), touchesAny(passages)))
     .orderBy(isNull(noteReferences.atSec), desc(eq(noteReferences.origin, 'heard')), noteReferences.atSec);
-  const [first] = mentions;
-  const named = new Set(mentions.map(({ ref }) => MATCH_START + formatRef(ref) + MATCH_END));
-  return first ? { snippet: [...named].join(', '), place: first.origin, atSec: first.atSec } : null;
+  const byNote = groupBy(all, ({ noteId }) => noteId);
+  return mapValues(byNote, (mentions) => {
+    const { origin, atSec } = mentions[0]!;
+    const named = new Set(mentions.map(({ ref }) => MATCH_START + formatRef(ref) + MATCH_END));
+    return { snippet: [...named].join(', '), place: origin, atSec };
+  });
 }
 
-async function wordExcerpt(db: Db, { id, parts }: NoteMatch, query: NoteQuery): Promise<Excerpt | null> {
-  const place = SHOWN_FIRST.find((part) => parts & NOTE_PART[part]);
-  if (!place) return null;
-  const lines = place === 'transcript' ? readTranscript(db, id, query.whole) : readPartLines(db, id, place);
-  const found = findExcerpt(await lines, query);
-  return found && { snippet: found.snippet, place, atSec: place === 'transcript' ? found.atSec : null };
-}
-
-async function excerptOf(db: Db, match: NoteMatch, query: NoteQuery): Promise<Excerpt | null> {
-  const ofPassage = query.passages.length > 0 ? await passageExcerpt(db, match.id, query.passages) : null;
-  return ofPassage ?? wordExcerpt(db, match, query);
+async function wordExcerpts(db: Db, matches: NoteMatch[], query: NoteQuery): Promise<ExcerptsByNote> {
+  const byPlace = groupBy(matches, ({ parts }) => SHOWN_FIRST.find((part) => parts & NOTE_PART[part])!);
+  const excerpts: ExcerptsByNote = {};
+  for (const place of Object.keys(byPlace) as NotePart[]) {
+    const ids = byPlace[place].map(({ id }) => id);
+    for (const [id, lines] of await readPartLines(db, ids, place, query.whole)) {
+      const found = findExcerpt(lines, query);
+      if (found) excerpts[id] = { ...found, place, atSec: place === 'transcript' ? found.atSec : null };
+    }
+  }
+  return excerpts;
 }
 
 /** One page of the Library: every note that passes the filter or, with text, those that hold it. */
@@ -92,14 +100,14 @@ export async function findNotePage(
     };
   }
   const { total, matches } = await matchNotes(db, query, filter, slice);
-  const summaries = await selectSummaries(db, {
-    where: inArray(notes.id, listOf(matches.map(({ id }) => id))),
-  });
-  const found: FoundNote[] = [];
-  for (const match of matches) {
-    const summary = summaries.find(({ id }) => id === match.id);
-    if (summary) found.push({ ...summary, excerpt: await excerptOf(db, match, query) });
-  }
+  const ids = matches.map(({ id }) => id);
+  const summaries = await selectSummaries(db, { where: inArray(notes.id, listOf(ids)) });
+  const ofPassages = await passageExcerpts(db, ids, query.passages);
+  const others = matches.filter(({ id }) => !ofPassages[id]);
+  const excerpts = { ...ofPassages, ...(await wordExcerpts(db, others, query)) };
+  const found = summaries
+    .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))
+    .map((summary) => ({ ...summary, excerpt: excerpts[summary.id] ?? null }));
   return { total, notes: found, narrowed: true };
 }
 

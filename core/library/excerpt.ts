@@ -87,13 +87,14 @@ export function findExcerpt(
   );
   const text = joinLines(composed);
   const folded = fold(text);
-  const finders = [query.whole, ...query.terms].map(finderOf);
+  const terms = query.terms.filter(({ words }) => words.length < query.whole.words.length);
+  const finders = [query.whole, ...terms].map(finderOf);
   const matchesIn = ({ start, end }: Span): Span[][] => finders.map((find) => find(folded.slice(start, end)));
 
   const best =
     finders[0]!(folded)[0] ??
     maxBy(
-      finders[1]!(folded),
+      finders[1]?.(folded) ?? [],
       (match) => matchesIn(surroundings(text, match)).filter((spans) => spans[0]).length,
     );
   if (!best) return null;

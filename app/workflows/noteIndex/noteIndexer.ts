@@ -20,7 +20,7 @@ export type NoteIndexer = Service;
 async function indexBatch(tx: Db): Promise<boolean> {
   const parts = await listStaleParts(tx, NOTES_PER_BATCH);
   for (const stale of parts) {
-    const lines = await readPartLines(tx, stale.noteId, stale.part);
+    const lines = (await readPartLines(tx, [stale.noteId], stale.part)).get(stale.noteId) ?? [];
     const references = await referencesInPart(tx, stale.noteId, stale.part, lines);
     await replaceIndexedPart(tx, stale, { text: joinLines(lines), references });
   }
