@@ -24,6 +24,7 @@ export const preferencesSchema = z.object({
   playbackSpeed: z.number().min(0.5).max(2).catch(1),
   uploadOnWifiOnly: z.boolean().catch(false),
   lastBackupAt: z.number().nullable().catch(null),
+  lastBackupOmitsMedia: z.boolean().catch(false),
 });
 
 export type PreferenceValues = z.infer<typeof preferencesSchema>;

@@ -79,6 +79,6 @@ export async function mergeLibraryRecord(tx: Db, record: LibraryRecord): Promise
   for (const row of record.verseNotes) await mergeVerseNote(tx, row);
   for (const row of record.savedPassages) await mergeSavedPassage(tx, row);
   for (const row of record.reflectionDays) await mergeDay(tx, row);
-  await mergeCards(tx, record.flashcards);
+  await mergeCards(tx, null, record.flashcards);
   return mergeFolders(tx, record.folders);
 }

@@ -21,8 +21,15 @@ import { copyId } from './copyId';
 import { mergeCards } from './mergeCards';
 import { mediaOf, type NoteRecord } from './records';
 
+/** The other phone processed it, and this one never did or could not. */
+const gainsResult = (ours: Note, theirs: Note): boolean =>
+  theirs.status === 'ready' && (ours.status === 'draft' || ours.status === 'failed');
+
 function mergedTitle(ours: Note, theirs: Note): Pick<Note, 'title' | 'titleIsAutomatic'> {
-  if (theirs.titleIsAutomatic) return pick(ours, ['title', 'titleIsAutomatic']);
+  if (theirs.titleIsAutomatic) {
+    const better = ours.titleIsAutomatic && gainsResult(ours, theirs) ? theirs : ours;
+    return pick(better, ['title', 'titleIsAutomatic']);
+  }
   return {
     title: ours.titleIsAutomatic ? theirs.title : keepBoth(ours.title, theirs.title, OR),
     titleIsAutomatic: false,
@@ -34,7 +41,7 @@ const mergedNote = (ours: Note, theirs: Note): Note => ({
   ...mergedTitle(ours, theirs),
   ...keepBothTimed(ours, theirs),
   ...(!ours.audioUri && theirs.audioUri ? pick(theirs, ['audioUri', 'audioParts', 'durationSec']) : {}),
-  status: ours.status === 'draft' && theirs.status === 'ready' ? 'ready' : ours.status,
+  ...(gainsResult(ours, theirs) ? pick(theirs, ['status', 'errorMessage']) : {}),
   speaker: keepBoth(ours.speaker, theirs.speaker, OR),
   series: keepBoth(ours.series, theirs.series, OR),
   preachedOn: ours.preachedOn ?? theirs.preachedOn,
@@ -64,6 +71,9 @@ async function mergeResult(tx: Db, note: Note, theirs: AiResult): Promise<void> 
       'createdAt',
       'updatedAt',
       'folderId',
+      'speaker',
+      'series',
+      'preachedOn',
       'linkUrl',
       'question',
       'scanRef',
@@ -95,6 +105,6 @@ export async function mergeNoteRecord(
   await addMissing(tx, attachments, record.attachments);
   await addMissing(tx, audioMarks, record.audioMarks);
   await addMissing(tx, playbackPositions, record.playbackPositions);
-  await mergeCards(tx, record.flashcards);
+  await mergeCards(tx, note.id, record.flashcards);
   return mediaOf({ ...record, note, recordingSegments: segments });
 }

@@ -3,5 +3,7 @@ import { usePreference } from '../../store/services';
 
 export function useLastBackup(): string {
   const [lastBackupAt] = usePreference('lastBackupAt');
-  return lastBackupAt === null ? 'No backup yet' : `Last backup ${formatNoteDate(lastBackupAt)}`;
+  const [omitsMedia] = usePreference('lastBackupOmitsMedia');
+  if (lastBackupAt === null) return 'No backup yet';
+  return `Last backup ${formatNoteDate(lastBackupAt)}${omitsMedia ? ', without audio or photos' : ''}`;
 }

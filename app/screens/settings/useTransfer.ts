@@ -23,7 +23,7 @@ interface Transfer {
 
 const FAILURES: Record<Direction, string> = {
   backup: 'The backup couldn’t be made. Check that the phone has free space, then try again.',
-  restore: 'This backup couldn’t be restored. Your library hasn’t changed.',
+  restore: 'This backup couldn’t be restored. Check that the phone has free space, then try again.',
 };
 
 export function useTransfer(): Transfer {

@@ -6,6 +6,7 @@ export const identitySchema = z.object({ app: z.literal('sundayleaf'), format: z
 export const manifestSchema = identitySchema.extend({
   createdAt: z.number(),
   noteCount: z.int().nonnegative(),
+  omitsMedia: z.boolean().default(false),
   preferences: z.looseObject({}),
 });
 

@@ -1,7 +1,12 @@
 import { compact } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
+import { pick, pickBy } from 'es-toolkit/object';
 import { preferencesSchema, type PreferenceValues } from '../preferences';
 import type { Manifest } from './manifest';
+
+export const asLastBackup = ({ createdAt, omitsMedia }: Manifest): Partial<PreferenceValues> => ({
+  lastBackupAt: createdAt,
+  lastBackupOmitsMedia: omitsMedia,
+});
 
 /** A choice made on this phone stands, and the backup fills in the rest. The plan counts from the earlier start. */
 export function mergePreferences(ours: PreferenceValues, manifest: Manifest): Partial<PreferenceValues> {
@@ -10,6 +15,8 @@ export function mergePreferences(ours: PreferenceValues, manifest: Manifest): Pa
   return {
     ...pickBy(theirs, (_, key) => ours[key] === defaults[key]),
     firstUseDate: compact([ours.firstUseDate, theirs.firstUseDate]).sort()[0],
-    lastBackupAt: Math.max(ours.lastBackupAt ?? 0, manifest.createdAt),
+    ...(manifest.createdAt > (ours.lastBackupAt ?? 0)
+      ? asLastBackup(manifest)
+      : pick(ours, ['lastBackupAt', 'lastBackupOmitsMedia'])),
   };
 }

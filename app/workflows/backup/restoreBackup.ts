@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math';
 import { refusal } from '../../../core/backup/entries';
 import { mergeLibraryRecord } from '../../db/backup/mergeLibrary';
 import { mergeNoteRecord } from '../../db/backup/mergeNote';
-import { markDiscarded, unmarkDiscarded } from '../../db/discardedFiles';
+import { listDiscarded, markDiscarded, unmarkDiscarded } from '../../db/discardedFiles';
 import type { Context } from '../context';
 import { sweepAfter } from '../sweep';
 import { checkBackup, type CheckedBackup } from './checkBackup';
@@ -22,7 +22,11 @@ async function extractMedia(
   textBytes: number,
 ): Promise<void> {
   const missing = new Map<string, ZipEntry>();
-  for (const [path, entry] of backup.media) if (!(await media.exists(path))) missing.set(path, entry);
+  // One that still awaits the sweep may be the half-written file of an earlier try.
+  const unswept = new Set(await listDiscarded(library.db));
+  for (const [path, entry] of backup.media) {
+    if (unswept.has(path) || !(await media.exists(path))) missing.set(path, entry);
+  }
   if (sizeOf(missing) + textBytes > (await files.freeBytes())) throw refusal('full');
 
   await library.transaction((tx) => markDiscarded(tx, [...missing.keys()]));

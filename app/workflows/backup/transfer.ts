@@ -3,6 +3,7 @@ import { UserError } from '../../../core/userError';
 import { TEMP_FOLDER } from '../../ports/fileStore';
 import type { Services } from '../services';
 import type { Manifest } from './manifest';
+import { asLastBackup } from './mergePreferences';
 import type { OnProgress } from './progress';
 import { restoreBackup } from './restoreBackup';
 import { type BackupOptions, writeBackup } from './writeBackup';
@@ -25,14 +26,15 @@ export async function shareBackup(services: Services, options: BackupOptions): P
   const path = `${TEMP_FOLDER}/${name}`;
   await settle(services);
   await files.remove(path);
+  let manifest: Manifest;
   try {
-    await writeBackup(services, path, options);
+    manifest = await writeBackup(services, path, options);
     await sharing.shareFile({ url: await files.urlOf(path), name, mimeType: ZIP });
   } catch (error) {
     await files.remove(path);
     throw error;
   }
-  await preferences.change({ lastBackupAt: clock.now().getTime() });
+  await preferences.change(asLastBackup(manifest));
 }
 
 /** Null when no file was picked. */
@@ -40,8 +42,14 @@ export async function pickAndRestore(services: Services, onProgress?: OnProgress
   await settle(services);
   const picked = await services.filePicker.pick(PICKED_TYPES);
   if (!picked) return null;
+  const { preferences, reminder, notices } = services;
+  const hadReminder = preferences.store.getState().reminderTime !== null;
   try {
-    return await restoreBackup(services, picked.location, onProgress);
+    const manifest = await restoreBackup(services, picked.location, onProgress);
+    // This phone has never been asked, and until it is, iOS offers no switch for the app's notifications.
+    const { reminderTime } = preferences.store.getState();
+    if (reminderTime && !hadReminder) await reminder.choose(reminderTime).catch(notices.showFailure);
+    return manifest;
   } finally {
     await services.files.remove(picked.location);
   }

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 import prettyBytes from 'pretty-bytes';
+import type { z } from 'zod';
 import {
   BACKUP_FORMAT,
   LIBRARY_ENTRY,
@@ -12,10 +13,11 @@ import { audioPartsOf } from '../../../core/notes/note';
 import { fileNameFor } from '../../../core/share/fileName';
 import { UserError } from '../../../core/userError';
 import { readLibraryRecord, readNoteRecord } from '../../db/backup/readRecords';
-import { mediaOf, type NoteRecord } from '../../db/backup/records';
+import { libraryRecordSchema, mediaOf, type NoteRecord, noteRecordSchema } from '../../db/backup/records';
 import { listNoteIds } from '../../db/notes';
 import type { MediaKind } from '../../ports/mediaStore';
 import type { Context } from '../context';
+import { locateSegment } from '../recording/segmentFiles';
 import { noteAsMarkdown } from '../share/readNoteDocument';
 import { measureStorage } from '../storage';
 import type { Manifest } from './manifest';
@@ -63,6 +65,14 @@ async function addMedia(
   };
 }
 
+/** What a restore would refuse is refused now, while the phone that holds the library is still at hand. */
+function restorableJson<T>(schema: z.ZodType<T>, record: T, name: string): string {
+  const { error } = schema.safeParse(record);
+  if (error)
+    throw new UserError(`The backup wasn’t made, because part of ${name} is damaged.`, { cause: error });
+  return JSON.stringify(record);
+}
+
 async function addNote(
   context: BackupContext,
   zip: ZipOutput,
@@ -71,7 +81,7 @@ async function addNote(
 ): Promise<void> {
   const { id, title, createdAt } = record.note;
   const links = mediaOf(record).map((path) => `\n- [${path}](../${path})`);
-  await zip.addText(noteEntry(position), JSON.stringify(record));
+  await zip.addText(noteEntry(position), restorableJson(noteRecordSchema, record, `the note “${title}”`));
   await zip.addText(
     `Notes/${localDateOf(createdAt)} (${position + 1}) ${fileNameFor(title, 'md')}`,
     (await noteAsMarkdown(context.library.db, context, id)) + links.join(''),
@@ -83,10 +93,11 @@ export async function writeBackup(
   context: BackupContext,
   path: string,
   { withMedia, onProgress = () => {} }: BackupOptions,
-): Promise<void> {
+): Promise<Manifest> {
   const { library, files, preferences, clock } = context;
   const used = await measureStorage(context);
-  const mediaBytes = withMedia ? sumBy(used.audio, ({ bytes }) => bytes) + used.photoBytes : 0;
+  const storedBytes = sumBy(used.audio, ({ bytes }) => bytes) + used.photoBytes;
+  const mediaBytes = withMedia ? storedBytes : 0;
   // The text goes in twice: as data, and as Markdown.
   const needed = mediaBytes + 2 * used.databaseBytes;
   if (needed > (await files.freeBytes())) {
@@ -101,10 +112,12 @@ export async function writeBackup(
   progress.total = mediaBytes + ids.length * NOTE_WORTH_BYTES;
   const isWanted = async (uri: string): Promise<boolean> => withMedia && (await files.size(uri)) !== null;
 
-  await writeZip(files, path, progress.advance, async (zip) => {
+  return writeZip(files, path, progress.advance, async (zip) => {
     let noteCount = 0;
     for (const id of ids) {
       const record = await readNoteRecord(library.db, id);
+      for (const segment of record?.recordingSegments ?? [])
+        segment.path = await locateSegment(files, segment);
       if (record) await addNote(context, zip, await addMedia(zip, record, isWanted), noteCount++);
       await progress.advance(NOTE_WORTH_BYTES);
     }
@@ -113,9 +126,12 @@ export async function writeBackup(
       format: BACKUP_FORMAT,
       createdAt: clock.now().getTime(),
       noteCount,
+      omitsMedia: !withMedia && storedBytes > 0,
       preferences: preferences.store.getState(),
     };
-    await zip.addText(LIBRARY_ENTRY, JSON.stringify(await readLibraryRecord(library.db)));
+    const rest = await readLibraryRecord(library.db);
+    await zip.addText(LIBRARY_ENTRY, restorableJson(libraryRecordSchema, rest, 'a Bible mark or reflection'));
     await zip.addText(MANIFEST_ENTRY, JSON.stringify(manifest));
+    return manifest;
   });
 }

@@ -41,20 +41,21 @@ export interface ZipOutput {
   addFile(name: string, path: string): Promise<unknown>;
 }
 
-export const writeZip = (
+export const writeZip = <T>(
   files: FileStore,
   path: string,
   onBytes: OnBytes,
-  fill: (zip: ZipOutput) => Promise<void>,
-): Promise<void> =>
+  fill: (zip: ZipOutput) => Promise<T>,
+): Promise<T> =>
   withWriter(files, path, async (writer) => {
     const zip = new ZipWriter(new WritableStream({ write: (bytes) => writer.write(bytes) }), OPTIONS);
-    await fill({
+    const result = await fill({
       addText: (name, text) => zip.add(name, new Uint8ArrayReader(new TextEncoder().encode(text))),
       addFile: (name, source) =>
         withReader(files, source, (file) => zip.add(name, new StoredFile(file, onBytes))),
     });
     await zip.close();
+    return result;
   });
 
 export interface ZipEntry {

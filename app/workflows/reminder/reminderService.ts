@@ -47,6 +47,8 @@ export function createReminderService({
       if (time) await notifier.askPermission();
       await preferences.change({ reminderTime: time });
       await queue.waitForUnlock();
+      // The time may be the same as before, and only the permission new.
+      if (store.getState().blocked) await reschedule();
     },
     markOpened: () => store.setState({ tapped: false }),
     async launch() {

@@ -4,11 +4,11 @@ import { correctAiResult } from '../../../app/db/aiResults';
 import { paintPassage, savePassage } from '../../../app/db/bibleMarks';
 import { addFolder, removeFolder } from '../../../app/db/folders';
 import { changeNote, findNote } from '../../../app/db/notes';
-import { flashcards, highlights, reflectionDays, verseNotes } from '../../../app/db/schema';
+import { aiResults, flashcards, highlights, reflectionDays, verseNotes } from '../../../app/db/schema';
 import { restoreBackup } from '../../../app/workflows/backup/restoreBackup';
 import { writeBackup } from '../../../app/workflows/backup/writeBackup';
 import { removeAudio } from '../../../app/workflows/storage';
-import { keepBothTimed } from '../../../core/backup/keepBoth';
+import { keepBoth, keepBothTimed, OR } from '../../../core/backup/keepBoth';
 import { addFullNote, addMarksAndDays, john } from '../../support/fullLibrary';
 import { libraryState } from '../../support/libraryState';
 import { testContext } from '../../support/ports';
@@ -78,6 +78,49 @@ test('restoring into a library that has moved on loses nothing from either side,
 
   await restoreBackup(context, 'backup.zip');
   expect(await libraryState(context)).toEqual({ rows, files });
+});
+
+test('a verse card made on both phones becomes one, with the longer history', async () => {
+  const context = await testContext();
+  const { db } = context.library;
+  await addMarksAndDays(context);
+  await db.update(flashcards).set({ reviewCount: 9 });
+  await writeBackup(context, 'backup.zip', { withMedia: true });
+  await db.update(flashcards).set({ id: 'made-again', reviewCount: 1 });
+
+  await restoreBackup(context, 'backup.zip');
+
+  expect(await db.select().from(flashcards)).toMatchObject([{ id: 'made-again', reviewCount: 9 }]);
+});
+
+test.each(['draft', 'failed'])(
+  'a %s note that the other phone processed becomes ready, under its title',
+  async (status) => {
+    const context = await testContext();
+    const { db } = context.library;
+    const { id, title } = await addFullNote(context, { titleIsAutomatic: true });
+    await writeBackup(context, 'backup.zip', { withMedia: true });
+    await db.delete(aiResults);
+    await changeNote(
+      db,
+      id,
+      { status, title: 'Sunday morning', errorMessage: 'No signal' },
+      context.clock.now(),
+    );
+
+    await restoreBackup(context, 'backup.zip');
+
+    expect(await findNote(db, id)).toMatchObject({ status: 'ready', title, errorMessage: null });
+  },
+);
+
+test.each([
+  ['Psalm 119', 'Psalm 1', 'Psalm 119 / Psalm 1'],
+  ['happy', 'unhappy', 'happy / unhappy'],
+  ['Grace', 'Grace abounding', 'Grace abounding'],
+])('“%s” and “%s” merge as “%s”', (ours, theirs, merged) => {
+  expect(keepBoth(ours, theirs, OR)).toBe(merged);
+  expect(keepBoth(merged, theirs, OR)).toBe(merged);
 });
 
 test('a merged text holds both versions, and merging again changes nothing', () => {

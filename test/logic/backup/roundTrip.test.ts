@@ -2,11 +2,13 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
+import { markDiscarded } from '../../../app/db/discardedFiles';
 import { addFolder } from '../../../app/db/folders';
+import { recordingSegments } from '../../../app/db/schema';
 import { streakOn } from '../../../app/db/streak';
 import { withWriter } from '../../../app/ports/withWriter';
 import { restoreBackup } from '../../../app/workflows/backup/restoreBackup';
-import { shareBackup } from '../../../app/workflows/backup/transfer';
+import { pickAndRestore, shareBackup } from '../../../app/workflows/backup/transfer';
 import { readZip } from '../../../app/workflows/backup/zip';
 import { deleteEverything } from '../../../app/workflows/deleteEverything';
 import { indexStaleNotes } from '../../../app/workflows/noteIndex/noteIndexer';
@@ -104,8 +106,57 @@ test('without media, notes come back with no audio, photo or waiting job, and a 
     rows: { notes: [{ status: 'ready', audioUri: null, userText: 'Grace upon grace' }], attachments: [] },
   });
 
+  for (const { preferences } of [services, newPhone])
+    expect(preferences.store.getState().lastBackupOmitsMedia).toBe(true);
+
   await restoreBackup(newPhone, await backUp(services));
+  expect(services.preferences.store.getState().lastBackupOmitsMedia).toBe(false);
   expect((await libraryState(newPhone)).files).toEqual((await libraryState(services)).files);
+});
+
+test('a half-written file that an earlier try left behind is written afresh', async () => {
+  const services = await launchServices();
+  const { audioUri } = await addFullNote(services);
+  const newPhone = await testContext();
+  await markDiscarded(newPhone.library.db, [audioUri]);
+  await withWriter(newPhone.files, audioUri, (writer) => writer.write(Buffer.from('sound of')));
+
+  await restoreBackup(newPhone, await backUp(services));
+
+  expect(await libraryState(newPhone)).toEqual(await libraryState(services));
+});
+
+test('a recording’s segment is backed up even if it moved before its row could say so', async () => {
+  const services = await launchServices();
+  await addFullNote(services);
+  const [{ id, path }] = await services.library.db.select().from(recordingSegments);
+  await services.files.move(path, `media/audio/${id}.aac`);
+  const newPhone = await testContext();
+
+  await restoreBackup(newPhone, await backUp(services));
+
+  expect((await libraryState(newPhone)).files).toEqual((await libraryState(services)).files);
+});
+
+test('a restored reminder asks the new phone’s permission, and is scheduled', async () => {
+  const services = await launchServices();
+  await services.reminder.choose({ hour: 7, minute: 0 });
+  const location = await backUp(services);
+  const newPhone = await launchServices();
+  newPhone.filePicker.pick = async () => ({ location, name: 'backup.zip' });
+
+  await pickAndRestore(newPhone);
+
+  expect(newPhone.notifier.askPermission).toHaveBeenCalledTimes(1);
+  expect(newPhone.notifier.scheduled).toEqual({ hour: 7, minute: 0 });
+});
+
+test('a backup that a restore would refuse is never handed over', async () => {
+  const services = await launchServices();
+  await addFullNote(services, { words: 'Manna', preachedOn: 'last week' });
+
+  await expect(backUp(services)).rejects.toThrow('the note “Manna” is damaged');
+  expect(services.sharing.shared).toEqual([]);
 });
 
 test('with too little room, no backup is begun or counted', async () => {
