@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
-import { SPACE } from '../constants/layout';
+import { SPACE, TARGET } from '../constants/layout';
 import { layout } from '../styles';
 import { Text } from './text';
 
@@ -20,6 +20,18 @@ function Weekdays(): ReactElement {
   );
 }
 
+/** For what holds a grid: it spreads over the gutters until each day is a full target, or the screen ends. */
+export function useMonthFrame(): ViewStyle {
+  const { width } = useWindowDimensions();
+  const week = WEEKDAYS.length * TARGET;
+  return {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: Math.min(week, width),
+    ...(width <= week && { borderRadius: 0 }),
+  };
+}
+
 interface Props {
   /** YYYY-MM. */
   month: string;
@@ -35,7 +47,11 @@ export const MonthGrid = ({ month, dayComponent }: Props): ReactElement => (
     customHeader={Weekdays}
     dayComponent={dayComponent}
     theme={CALENDAR_THEME}
+    style={styles.grid}
   />
 );
 
-const styles = StyleSheet.create({ weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+  grid: { paddingLeft: 0, paddingRight: 0 },
+  weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
+});

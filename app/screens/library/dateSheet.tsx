@@ -5,7 +5,7 @@ import { createContext, type ReactElement, use, useState } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { Button, IconButton } from '../../components/button';
-import { MonthGrid } from '../../components/monthGrid';
+import { MonthGrid, useMonthFrame } from '../../components/monthGrid';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
@@ -62,7 +62,7 @@ export function DateSheet({ value, onChange, openAt, ...sheet }: Props): ReactEl
 
   return (
     <Sheet visible {...sheet}>
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, useMonthFrame()]}>
         <View style={styles.header}>
           <IconButton icon="play-back-outline" tone="hint" label="Previous year" onPress={() => turn(-12)} />
           <IconButton icon="chevron-back" label="Previous month" onPress={() => turn(-1)} />
@@ -83,7 +83,7 @@ export function DateSheet({ value, onChange, openAt, ...sheet }: Props): ReactEl
 
 const useSheet = themedSheet((palette) => ({
   // Room for six weeks, so that the arrows stay under the thumb from month to month.
-  calendar: { minHeight: 7 * TARGET + SPACE.xl, marginHorizontal: -SPACE.md },
+  calendar: { minHeight: 7 * TARGET + SPACE.xl },
   header: { flexDirection: 'row', alignItems: 'center' },
   day: {
     alignSelf: 'stretch',

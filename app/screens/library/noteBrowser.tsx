@@ -60,7 +60,7 @@ export function NoteBrowser({ title, folderId, menuButton, empty, children }: Pr
 
   const actions = selection.ids ? (
     <>
-      <Button kind="text" label="Select all" onPress={selectAll.run} />
+      <IconButton label="Select all" icon="checkmark-done" onPress={selectAll.run} />
       <IconButton label="Stop selecting" icon="close" onPress={selection.end} />
     </>
   ) : (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { localDateOf } from '../../../core/localDate';
 import { IconButton } from '../../components/button';
 import { Card } from '../../components/card';
-import { MonthGrid } from '../../components/monthGrid';
+import { MonthGrid, useMonthFrame } from '../../components/monthGrid';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
@@ -23,7 +23,7 @@ interface Props extends CalendarDays {
 export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
   const turn = (by: number): void => onTurn(monthOf(localDateOf(addMonths(parseISO(month), by))));
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, useMonthFrame()]}>
       <View style={[layout.row, styles.header]}>
         <IconButton icon="chevron-back" label="Previous month" onPress={() => turn(-1)} />
         <Text variant="subtitle" role="heading" centered style={layout.fill}>
@@ -49,6 +49,6 @@ export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: 2, paddingTop: SPACE.sm },
+  card: { paddingHorizontal: 0, paddingTop: SPACE.sm },
   header: { paddingHorizontal: SPACE.xs },
 });

@@ -4,18 +4,12 @@ import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { LinkRow, SwitchRow } from '../../components/rows';
 import { Section } from '../../components/section';
-import type { TimeOfDay } from '../../ports/notifier';
 import { usePreference, useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
+import { timeName } from './dateNames';
 import { ReminderTimePicker } from './reminderTimePicker';
 
 const SUGGESTED_TIME = { hour: 7, minute: 30 };
-
-/** With 12 or 24 hours as the device's locale has it, like the picker. */
-const formatTime = ({ hour, minute }: TimeOfDay): string =>
-  new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
-    Date.UTC(2000, 0, 1, hour, minute),
-  );
 
 /** The reminder section of Settings. */
 export function ReminderSettings(): ReactElement {
@@ -38,7 +32,7 @@ export function ReminderSettings(): ReactElement {
         <LinkRow
           icon="time-outline"
           label="Reminder time"
-          detail={formatTime(time)}
+          detail={timeName(time)}
           onPress={() => setPicking(true)}
         />
       )}

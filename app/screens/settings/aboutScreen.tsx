@@ -11,7 +11,7 @@ import { Topics } from './topics';
 const TOPICS = {
   Scripture: [
     'The World English Bible is in the public domain; its name is a trademark of eBible.org. The King James Version (1769) is in the public domain outside the United Kingdom, where the Crown holds the rights.',
-    'Every verse shown for a reference comes from these texts, never from AI.',
+    'Every verse shown for a reference comes from these texts, never from AI. Where AI’s own prose quotes words that are in neither these texts nor your source, they are marked unverified.',
   ],
   'The reflection plan': [
     'The daily teachings and prayers are model-written: an AI model wrote them, each with its passage open. Their quotations are checked against the text. Weigh the rest against Scripture.',
