@@ -3,7 +3,7 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import { zipObject } from 'es-toolkit/array';
 import { type Period, periodBounds } from '../../core/library/noteDate';
 import type { Db } from './db';
-import { folders, type Note, notes } from './schema';
+import { type Note, notes } from './schema';
 
 const SUMMARY_FIELDS = [
   'id',
