@@ -93,20 +93,26 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
 
   return (
     <View style={styles.section}>
-      <View style={styles.heading}>
-        <Text variant="subtitle" role="heading" style={layout.fill}>
+      <View style={[styles.heading, styles.wrapping]}>
+        <Text variant="subtitle" role="heading">
           Your notes
         </Text>
-        {foldable && !editing && (
-          <Button kind="text" label={folded ? 'Show all' : 'Show less'} onPress={() => setUnfolded(folded)} />
-        )}
-        <AddPhotoButton noteId={note.id} audioSec={audioSec} compact />
-        {readable && !editing && (
-          <IconButton label="Edit notes" icon="create-outline" onPress={() => setEditing(true)} />
-        )}
-        {readable && editing && (
-          <Button kind="text" label="Done" onPress={async () => setEditing(!(await drafts.flush()))} />
-        )}
+        <View style={styles.controls}>
+          {foldable && !editing && (
+            <Button
+              kind="text"
+              label={folded ? 'Show all' : 'Show less'}
+              onPress={() => setUnfolded(folded)}
+            />
+          )}
+          <AddPhotoButton noteId={note.id} audioSec={audioSec} compact />
+          {readable && !editing && (
+            <IconButton label="Edit notes" icon="create-outline" onPress={() => setEditing(true)} />
+          )}
+          {readable && editing && (
+            <Button kind="text" label="Done" onPress={async () => setEditing(!(await drafts.flush()))} />
+          )}
+        </View>
       </View>
       {editing || !readable ? (
         <NoteEditor
@@ -131,6 +137,8 @@ export function OwnNotes({ note, foldable, playFrom }: Props): ReactElement {
 const styles = StyleSheet.create({
   section: { gap: SPACE.sm },
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.md, marginBottom: -SPACE.xs },
+  wrapping: { flexWrap: 'wrap' },
+  controls: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   invitation: { marginRight: SPACE.xs, paddingVertical: SPACE.md },
   paragraphs: { gap: 0, paddingVertical: 0 },
 });
