@@ -1,5 +1,4 @@
 import {
-  ERR_UNSAFE_FILENAME,
   type FileEntry,
   Reader,
   Uint8ArrayReader,
@@ -9,13 +8,14 @@ import {
 } from '@zip.js/zip.js';
 import type { ByteSource } from '../../../core/audio/byteSource';
 import { refusal } from '../../../core/backup/entries';
-import { UserError } from '../../../core/userError';
 import type { FileStore } from '../../ports/fileStore';
 import { withReader } from '../../ports/withReader';
 import { withWriter } from '../../ports/withWriter';
 
 /** A phone has no workers. Audio and photos, which are most of a backup, are compressed already. */
-const OPTIONS = { useWebWorkers: false, level: 0, checkCrc32: true };
+const OPTIONS = { useWebWorkers: false, level: 0, checkSignature: true };
+
+const LEAVES_ITS_FOLDER = /^([a-z]:|[\\/])|(^|[\\/])\.\.([\\/]|$)/i;
 
 /** Told of each stretch read, and waited for. */
 export type OnBytes = (count: number) => Promise<void>;
@@ -64,20 +64,27 @@ export interface ZipEntry {
   extractTo(path: string): Promise<unknown>;
 }
 
-function refuseDamaged(error: unknown): never {
-  throw error instanceof UserError ? error : refusal('damaged', error);
-}
-
 function zipEntry(files: FileStore, entry: FileEntry): ZipEntry {
   return {
     size: entry.uncompressedSize,
     text: async () =>
-      new TextDecoder().decode(await entry.getData(new Uint8ArrayWriter()).catch(refuseDamaged)),
+      new TextDecoder().decode(
+        await entry
+          .getData(new Uint8ArrayWriter())
+          .catch((cause) => Promise.reject(refusal('damaged', cause))),
+      ),
     extractTo: (path) =>
       withWriter(files, path, (writer) => {
+        // zip.js replaces a failed write's error with one of its own.
+        let reason: 'damaged' | 'full' = 'damaged';
         const write = (bytes: Uint8Array): Promise<void> =>
-          writer.write(bytes).catch((cause) => Promise.reject(refusal('full', cause)));
-        return entry.getData(new WritableStream({ write })).catch(refuseDamaged);
+          writer.write(bytes).catch((cause) => {
+            reason = 'full';
+            throw cause;
+          });
+        return entry
+          .getData(new WritableStream({ write }))
+          .catch((cause) => Promise.reject(refusal(reason, cause)));
       }),
   };
 }
@@ -92,9 +99,8 @@ export const readZip = <T>(
   withReader(files, location, async (file) => {
     const entries = await new ZipReader(new StoredFile(file, onBytes), OPTIONS)
       .getEntries()
-      .catch((cause: Error) => {
-        throw refusal(cause.message === ERR_UNSAFE_FILENAME ? 'unsafe' : 'unreadable', cause);
-      });
+      .catch((cause) => Promise.reject(refusal('unreadable', cause)));
+    if (entries.some(({ filename }) => LEAVES_ITS_FOLDER.test(filename))) throw refusal('unsafe');
     return work(
       new Map(
         entries.flatMap((entry) => (entry.directory ? [] : [[entry.filename, zipEntry(files, entry)]])),
