@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
+import { Appearance, Platform } from 'react-native';
 import { createFileStore } from '../../app/adapters/fileStore';
 import { withWriter } from '../../app/ports/withWriter';
 import * as queries from '../../app/store/queries';
@@ -11,15 +12,12 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 
 jest.mock('expo-audio', () => ({ setAudioModeAsync: async () => {} }));
 
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
 jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: () => ({ remove() {} }),
   cancelScheduledNotificationAsync: async () => {},
   getLastNotificationResponse: () => null,
-}));
-
-jest.mock('expo-network', () => ({
-  ...jest.requireActual('expo-network'),
-  addNetworkStateListener: () => ({ remove() {} }),
 }));
 
 // expo-sqlite's statement API, over real SQLite.
@@ -40,6 +38,7 @@ jest.mock('expo-sqlite', () => ({
 
 const opening = jest.spyOn(workflows, 'openServices');
 const creating = jest.spyOn(queries, 'createQueryClient');
+const theming = jest.spyOn(Appearance, 'setColorScheme');
 jest.requireActual('../../index');
 
 test('the phone’s entry, with no Firebase settings, replaces an older Bible and opens every tab', async () => {
@@ -63,6 +62,7 @@ test('the phone’s entry, with no Firebase settings, replaces an older Bible an
     `SQLite/bundled-${bundled.version}.db`,
     'SQLite/library.db',
   ]);
+  expect(await files.size('asset.db')).toBe(Platform.OS === 'android' ? null : 1);
   for (const name of ['Bible', 'Saved', 'Library']) {
     fireEvent.press(screen.getByRole('tab', { name }));
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
@@ -71,6 +71,8 @@ test('the phone’s entry, with no Firebase settings, replaces an older Bible an
   const services = await opening.mock.results[0].value;
   expect(services.notices.store.getState().current).toBeNull();
   unmount();
+  await services.preferences.change({ theme: 'dark' });
+  expect(theming.mock.calls).toEqual([['unspecified'], ['dark']]);
   creating.mock.results[0].value.clear();
   await services.shutDown();
 });

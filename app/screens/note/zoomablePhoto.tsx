@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
   ResumableZoom,
@@ -34,7 +35,15 @@ export function ZoomablePhoto({ photo, zoomRef, onSwipe }: Props): ReactElement 
   }
   return (
     <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.frame}>
-      <ResumableZoom ref={zoomRef} extendGestures onSwipe={onSwipe}>
+      <ResumableZoom
+        ref={zoomRef}
+        extendGestures
+        onSwipe={(direction) => {
+          'worklet';
+          // The library calls this on the UI thread.
+          scheduleOnRN(onSwipe, direction);
+        }}
+      >
         <Image
           source={url.data}
           // A copy on disk would outlive the photo.
