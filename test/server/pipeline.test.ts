@@ -167,7 +167,11 @@ describe('while a part is being heard', () => {
     [step] = (await work.collection('steps').get()).docs;
   });
 
-  afterEach(() => answer(transcriptOf('Too late.')));
+  // A job left running would call the next test's models.
+  afterEach(async () => {
+    answer(transcriptOf('Too late.'));
+    await eventually(async () => expect((await jobOf(user, id).get()).get('state')).not.toBe('processing'));
+  });
 
   test('a second delivery of its trigger does no work', async () => {
     await expect(runStep({}, step.data())).rejects.toThrow('Another run holds this step');
