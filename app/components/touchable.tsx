@@ -1,5 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { OPACITY, TARGET } from '../constants/layout';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -9,10 +16,11 @@ interface Props extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of everything tappable: named, large enough for a thumb, and dimmed while pressed. */
-export function Touchable({ label, style, ...rest }: Props): ReactElement {
+export function Touchable({ label, role = 'button', style, ...rest }: Props): ReactElement {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, and VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       {...rest}
       style={({ pressed }) => [

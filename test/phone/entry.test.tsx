@@ -64,7 +64,7 @@ test('the phone’s entry, with no Firebase settings, replaces an older Bible an
   ]);
   expect(await files.size('asset.db')).toBe(Platform.OS === 'android' ? null : 1);
   for (const name of ['Bible', 'Saved', 'Library']) {
-    fireEvent.press(screen.getByRole('tab', { name }));
+    fireEvent.press(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }));
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   }
 
