@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { FailedState } from '../components/states';
-import { Page } from '../screens/shared/page';
+import { Page } from '../screens/common/page';
 
 const FailedScreen = ({ error, resetErrorBoundary }: FallbackProps): ReactElement => (
   <Page title="Sundayleaf">

@@ -11,7 +11,7 @@ import { reflectionScreens } from '../screens/reflection/routes';
 import { reviewScreens } from '../screens/review/routes';
 import { scanScreens } from '../screens/scan/routes';
 import { settingsScreens } from '../screens/settings/routes';
-import type { Routes, ScreenTable } from '../screens/shared/routes';
+import type { Routes, ScreenTable } from '../screens/common/routes';
 import { layout } from '../styles';
 import { ScreenBoundary } from './screenBoundary';
 import { Tabs } from './tabs';

@@ -6,7 +6,7 @@ import { Text } from '../components/text';
 import { Touchable } from '../components/touchable';
 import { CONTENT_WIDTH, SPACE } from '../constants/layout';
 import { RecordDisc } from '../screens/record/recordDisc';
-import type { TabRoutes } from '../screens/shared/routes';
+import type { TabRoutes } from '../screens/common/routes';
 import { themedSheet } from '../styles';
 
 const ICONS = { Home: 'home', Bible: 'book', Saved: 'bookmark', Library: 'albums' } as const;

@@ -4,7 +4,7 @@ import { BibleScreen } from '../screens/bible/bibleScreen';
 import { HomeScreen } from '../screens/home/homeScreen';
 import { LibraryScreen } from '../screens/library/libraryScreen';
 import { SavedScreen } from '../screens/saved/savedScreen';
-import type { TabRoutes } from '../screens/shared/routes';
+import type { TabRoutes } from '../screens/common/routes';
 import { ScreenBoundary } from './screenBoundary';
 import { TabBar } from './tabBar';
 

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { Routes } from '../screens/shared/routes';
+import type { Routes } from '../screens/common/routes';
 import { useServices } from '../store/services';
 
 /** Opens the reflection when its reminder is tapped. `navigation` is null until the navigator is ready. */

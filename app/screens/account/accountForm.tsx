@@ -4,7 +4,7 @@ import type { FieldProps } from '../../components/field';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 
 export const EMAIL_FIELD: FieldProps = {
   label: 'Email',

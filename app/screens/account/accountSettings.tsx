@@ -12,7 +12,7 @@ import { usePreference, useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout } from '../../styles';
 import { NoAiBanner } from '../ai/noAiBanner';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { DeleteAccountDialog } from './deleteAccountDialog';
 import { StandingCard } from './standingCard';
 

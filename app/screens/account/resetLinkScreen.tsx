@@ -8,7 +8,7 @@ import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { FormField } from '../../components/formField';
 import { useServices } from '../../store/services';
-import type { ScreenProps } from '../shared/routes';
+import type { ScreenProps } from '../common/routes';
 import { AccountForm, EMAIL_FIELD } from './accountForm';
 
 const TITLE = 'Reset password';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { ResetLinkScreen } from './resetLinkScreen';
 import { SignInScreen } from './signInScreen';
 

@@ -6,7 +6,7 @@ import { messageFor } from '../../../core/userError';
 import type { Credentials } from '../../ports/auth';
 import { useServices } from '../../store/services';
 import { type Action, useAction } from '../../store/useAction';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 interface SignInForm {
   control: Control<Credentials>;

@@ -5,7 +5,7 @@ import type { AiJob, Note } from '../../db/schema';
 import { useAccount } from '../../store/account';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { RetryLater } from './retryLater';
 
 export function FailedJob({ note, job }: { note: Note; job: AiJob | null }): ReactElement {

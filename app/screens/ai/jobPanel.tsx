@@ -8,7 +8,7 @@ import { useJobOfNote } from '../../store/ai';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { hasAiSource } from '../../workflows/ai/outgoing';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { FailedJob } from './failedJob';
 import { JobUnderWay } from './jobUnderWay';
 import { NoAiBanner } from './noAiBanner';

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { LinkScreen } from './linkScreen';
 import { AskScreen } from './askScreen';
 import { ProcessScreen } from './processScreen';

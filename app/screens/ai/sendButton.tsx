@@ -6,7 +6,7 @@ import { useAccount } from '../../store/account';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import type { Outgoing } from '../../workflows/ai/outgoing';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 export function SendButton({ outgoing, disabled }: { outgoing: Outgoing; disabled: boolean }): ReactElement {
   const { aiQueue } = useServices();

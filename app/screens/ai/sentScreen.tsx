@@ -11,8 +11,8 @@ import { SPACE } from '../../constants/layout';
 import { listSendings, type Sending } from '../../db/aiSendings';
 import { useLibraryQuery } from '../../store/queries';
 import { layout, themedSheet } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
 import { Fact } from './fact';
 import { formatRange, KIND_ICONS } from './sentContent';
 

@@ -10,9 +10,9 @@ import { insertNote, type NewNote } from '../../db/notes';
 import { useAiIsSetUp } from '../../store/account';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { DiscardGuard } from '../shared/discardGuard';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { DiscardGuard } from '../common/discardGuard';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { NoAiBanner } from './noAiBanner';
 
 interface Props {

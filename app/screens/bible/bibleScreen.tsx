@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/searchField';
 import { SPACE } from '../../constants/layout';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 import { BookList } from './bookList';
 import { SearchResults } from './search/searchResults';
 import { TranslationButton } from './translationButton';

@@ -15,7 +15,7 @@ import { LinkRow } from '../../components/rows';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { usePreference } from '../../store/services';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { BookRow } from './bookRow';
 
 const ROWS = TESTAMENTS.flatMap((testament) => [testament, ...booksOf(testament)]);

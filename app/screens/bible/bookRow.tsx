@@ -8,7 +8,7 @@ import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import { FONT } from '../../constants/type';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 /** A book of one chapter has no grid to choose from. */
 export function useOpenBook(book: BookCode): () => void {

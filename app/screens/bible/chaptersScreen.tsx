@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { bookName } from '../../../core/scripture/books';
 import { placeToResume } from '../../../core/scripture/reading';
 import { usePreference } from '../../store/services';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { ChapterGrid } from './chapterGrid';
 
 export function ChaptersScreen({ route, navigation }: ScreenProps<'Chapters'>): ReactElement {

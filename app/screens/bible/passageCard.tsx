@@ -8,7 +8,7 @@ import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import { usePassageText } from '../../store/bible';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { PassageQuote } from './passageQuote';
 
 interface Props {

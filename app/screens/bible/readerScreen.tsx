@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { packRef, type PassageRef } from '../../../core/scripture/passageRef';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { OpenChapter } from './reader/openChapter';
 import { PaperTheme } from './reader/paperTheme';
 import { ReaderBar } from './reader/readerBar';

@@ -1,6 +1,6 @@
 import type { BookCode } from '../../../core/scripture/books';
 import type { PassageRef } from '../../../core/scripture/passageRef';
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { ChaptersScreen } from './chaptersScreen';
 import { BookNotesScreen } from './map/bookNotesScreen';
 import { SermonMapScreen } from './map/sermonMapScreen';

@@ -7,8 +7,8 @@ import { listHomeNotes } from '../../db/noteLists';
 import { useLibraryQuery } from '../../store/queries';
 import { layout } from '../../styles';
 import { NoteRow } from '../library/noteRow';
-import { Loaded } from '../shared/loaded';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { useRouter } from '../common/routes';
 
 /** `children` are the ways to start a note: above the notes, or the buttons of the empty state. */
 export function HomeNotes({ children }: { children: ReactNode }): ReactElement {

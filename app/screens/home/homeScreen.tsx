@@ -5,8 +5,8 @@ import { useImportAudio } from '../record/useImportAudio';
 import { useOpenRecord } from '../record/useOpenRecord';
 import { ReflectionCard } from '../reflection/reflectionCard';
 import { DueCardsRow } from '../review/dueCardsRow';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { CaptureActions } from './captureActions';
 import { HomeNotes } from './homeNotes';
 

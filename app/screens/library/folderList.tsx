@@ -7,7 +7,7 @@ import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import type { CountedFolder } from '../../db/folders';
 import { layout, themedSheet } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { FolderLabel } from './folderLabel';
 import { FolderMenu } from './folderMenu';
 import { ListHeading } from './listHeading';

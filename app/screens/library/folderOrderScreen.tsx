@@ -10,9 +10,9 @@ import { useFolders } from '../../store/library';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout, themedSheet } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { FolderLabel } from './folderLabel';
 
 const HOLD_MS = 150;

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { IconButton } from '../../components/button';
 import { EmptyState } from '../../components/states';
 import { useFolders } from '../../store/library';
-import type { ScreenProps } from '../shared/routes';
+import type { ScreenProps } from '../common/routes';
 import { FolderMenu } from './folderMenu';
 import { NoteBrowser } from './noteBrowser';
 

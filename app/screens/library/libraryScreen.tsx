@@ -9,7 +9,7 @@ import { useAction } from '../../store/useAction';
 import { shareCards } from '../../workflows/share/shareNote';
 import { useWriteNote } from '../note/useWriteNote';
 import { useImportAudio } from '../record/useImportAudio';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { FolderList } from './folderList';
 import { NoteBrowser } from './noteBrowser';
 

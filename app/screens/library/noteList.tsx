@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { FoundNote } from '../../db/noteSearch';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { describeExcerpt, NoteExcerpt } from './noteExcerpt';
 import { NoteMenu } from './noteMenu';
 import { NoteCard } from './noteRow';

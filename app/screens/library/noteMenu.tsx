@@ -4,7 +4,7 @@ import { changeNote } from '../../db/notes';
 import { useNote } from '../../store/library';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { DeleteNotesDialog } from './deleteNotesDialog';
 import { MoveNotesSheet } from './moveNotesSheet';
 import { SermonDetailsDialog } from './sermonDetailsDialog';

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/touchable';
 import { RADIUS, SPACE, TARGET } from '../../constants/layout';
 import type { NoteSummary } from '../../db/noteLists';
 import { themedSheet } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { NoteMenu } from './noteMenu';
 import { NoteTags, tagsOf } from './noteTags';
 

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { FolderOrderScreen } from './folderOrderScreen';
 import { FolderScreen } from './folderScreen';
 import { ShareScreen } from './shareScreen';

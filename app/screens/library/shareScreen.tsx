@@ -10,9 +10,9 @@ import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { SharePreview } from './sharePreview';
 import { type ShareChoices, type ShareFormat, useShareChoices } from './useShareChoices';
 

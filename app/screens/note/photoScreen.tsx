@@ -12,9 +12,9 @@ import { usePhotos } from '../../store/noteParts';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { HearIt } from './hearIt';
 import { ZoomablePhoto } from './zoomablePhoto';
 

@@ -7,7 +7,7 @@ import { RADIUS } from '../../constants/layout';
 import type { Attachment } from '../../db/schema';
 import { useMediaUrl } from '../../store/noteParts';
 import { themedSheet } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 interface Props {
   photo: Pick<Attachment, 'id' | 'noteId' | 'imageUri'>;

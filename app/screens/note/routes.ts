@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { NoteScreen } from './noteScreen';
 import { PhotoScreen } from './photoScreen';
 

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useHasAudio } from '../../store/playback';
 import { useServices } from '../../store/services';
-import type { ScreenProps } from '../shared/routes';
+import type { ScreenProps } from '../common/routes';
 
 /** What happens as a note is opened and left. */
 export function useNoteVisit({ route, navigation }: ScreenProps<'Note'>): void {

@@ -1,6 +1,6 @@
 import { useServices } from '../../store/services';
 import { type Action, useAction } from '../../store/useAction';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 /** Opens a new note with no audio. */
 export function useWriteNote(): Action<[]> {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/button';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { ElapsedTime } from './elapsedTime';
 import { LevelMeter } from './levelMeter';
 import { RecordingStatus } from './recordingStatus';

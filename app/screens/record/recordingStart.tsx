@@ -5,8 +5,8 @@ import { ConfirmDialog } from '../../components/dialog';
 import { EmptyState } from '../../components/states';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { RecordingHead } from './recordingHead';
 import { useRecordingStart } from './useRecordingStart';
 

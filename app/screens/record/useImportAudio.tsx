@@ -6,7 +6,7 @@ import { Text } from '../../components/text';
 import { useServices } from '../../store/services';
 import { type Action, useAction } from '../../store/useAction';
 import { AUDIO_MIME_TYPES, importAudio } from '../../workflows/import/importAudio';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 const NOT_COPIED = 'This file couldn’t be copied. Check that the phone has free space, then try again.';
 

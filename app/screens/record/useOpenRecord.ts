@@ -1,4 +1,4 @@
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 /** Goes to Record, back to the one that is open if there is one: two would each hold the note's text. */
 export function useOpenRecord(): () => void {

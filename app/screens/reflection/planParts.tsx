@@ -10,8 +10,8 @@ import type { PlanItem } from '../../db/plan';
 import { usePassageText } from '../../store/bible';
 import { usePreference } from '../../store/services';
 import { layout } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { useRouter } from '../common/routes';
 
 interface Props {
   item: PlanItem;

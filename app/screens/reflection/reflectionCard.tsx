@@ -12,8 +12,8 @@ import { useCurrentReflection, useStreak } from '../../store/reflection';
 import { layout, themedSheet } from '../../styles';
 import type { Reflection } from '../../workflows/reflection/currentReflection';
 import { PassageQuote } from '../bible/passageQuote';
-import { Loaded } from '../shared/loaded';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { useRouter } from '../common/routes';
 
 /** The card with three lines of verse, so that Home does not jump as it loads. */
 const CARD_HEIGHT = 205;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/button';
 import { useCurrentReflection } from '../../store/reflection';
-import { Page } from '../shared/page';
-import { PendingPage } from '../shared/pendingPage';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { PendingPage } from '../common/pendingPage';
+import { useRouter } from '../common/routes';
 import { StepsPage } from './stepsPage';
 import { StreakOverview } from './streakOverview';
 

@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { PastDayScreen } from './pastDayScreen';
 import { ReflectionScreen } from './reflectionScreen';
 import { StreakScreen } from './streakScreen';

@@ -9,7 +9,7 @@ import { SPACE } from '../../constants/layout';
 import { useLocalTime } from '../../store/localTime';
 import { layout, themedSheet } from '../../styles';
 import type { Reflection } from '../../workflows/reflection/currentReflection';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 import { CompleteButton } from './completeButton';
 import { dayName } from './dateNames';
 import { JournalField } from './journalField';

@@ -7,8 +7,8 @@ import { useLocalTime } from '../../store/localTime';
 import { useLibraryQuery } from '../../store/queries';
 import { useStreak } from '../../store/reflection';
 import { layout } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { useRouter } from '../common/routes';
 import { JournalEntries } from './journalEntries';
 import { MonthCalendar, monthOf } from './monthCalendar';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 import { StreakOverview } from './streakOverview';
 
 export const StreakScreen = (): ReactElement => (

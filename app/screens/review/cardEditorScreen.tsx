@@ -5,9 +5,9 @@ import type { Flashcard } from '../../db/schema';
 import { useLibraryQuery } from '../../store/queries';
 import { useServices } from '../../store/services';
 import { removeCard } from '../../workflows/cards/removeCard';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import type { ScreenProps } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import type { ScreenProps } from '../common/routes';
 import { CardForm } from './cardForm';
 
 function ExistingCard({ cardId }: { cardId: string }): ReactElement {

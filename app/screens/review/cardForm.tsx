@@ -6,9 +6,9 @@ import { cardFormSchema } from '../../../core/cards/cardForm';
 import { Button } from '../../components/button';
 import { FormField } from '../../components/formField';
 import { useAction } from '../../store/useAction';
-import { DiscardGuard } from '../shared/discardGuard';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { DiscardGuard } from '../common/discardGuard';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 
 interface Props {
   title: string;

@@ -8,7 +8,7 @@ import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import type { Flashcard } from '../../db/schema';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { CardSource } from './cardSource';
 
 export function CardRow({ card, today }: { card: Flashcard; today: string }): ReactElement {

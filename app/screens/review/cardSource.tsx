@@ -4,7 +4,7 @@ import { Chip } from '../../components/chips';
 import type { Flashcard } from '../../db/schema';
 import { layout } from '../../styles';
 import { HearIt } from '../note/hearIt';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 /** Where a card's answer comes from: the moment it was preached, or its place in the Bible. */
 export function CardSource({

@@ -4,7 +4,7 @@ import { LinkRow } from '../../components/rows';
 import { useDueSummary } from '../../store/cards';
 import { useLocalTime } from '../../store/localTime';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { describeDue } from './describeDue';
 
 /** On Home: what is due across all notes. Nothing until there is a card. */

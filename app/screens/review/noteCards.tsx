@@ -5,8 +5,8 @@ import { Button } from '../../components/button';
 import { useCards } from '../../store/cards';
 import { useLocalTime } from '../../store/localTime';
 import { layout } from '../../styles';
-import { Loaded } from '../shared/loaded';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { useRouter } from '../common/routes';
 import { CardRow } from './cardRow';
 
 /** The body of a note’s Flashcards tab. */

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useServices } from '../../store/services';
 import { createReviewRound, dealCards, type ReviewRound } from '../../workflows/cards/reviewRound';
-import { PendingPage } from '../shared/pendingPage';
-import type { ScreenProps } from '../shared/routes';
+import { PendingPage } from '../common/pendingPage';
+import type { ScreenProps } from '../common/routes';
 import { RoundPage } from './roundPage';
 
 export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {

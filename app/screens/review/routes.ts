@@ -1,5 +1,5 @@
 import type { Deck } from '../../workflows/cards/reviewRound';
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { CardEditorScreen } from './cardEditorScreen';
 import { ReviewScreen } from './reviewScreen';
 import { VerseCardsScreen } from './verseCardsScreen';

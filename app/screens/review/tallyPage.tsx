@@ -15,8 +15,8 @@ import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout } from '../../styles';
 import { type Answer, dealCards } from '../../workflows/cards/reviewRound';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { describeDue } from './describeDue';
 
 interface Props {

@@ -6,9 +6,9 @@ import { EmptyState } from '../../components/states';
 import { SPACE } from '../../constants/layout';
 import { useCards } from '../../store/cards';
 import { useLocalTime } from '../../store/localTime';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { CardRow } from './cardRow';
 
 export function VerseCardsScreen(): ReactElement {

@@ -11,7 +11,7 @@ import { type Mark, markedAt, type MarkKind } from '../../db/bibleMarks';
 import { usePassageText } from '../../store/bible';
 import { themedSheet } from '../../styles';
 import { PassageQuote } from '../bible/passageQuote';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { ownWordsOf } from './markFilter';
 
 export const KIND_NAMES: Record<MarkKind, string> = {

@@ -6,9 +6,9 @@ import { deleteMark, listMarks, type Mark, restoreMark } from '../../db/bibleMar
 import { useLibraryQuery } from '../../store/queries';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { FilterBar } from './filterBar';
 import { MarkEditor } from './markEditor';
 import { filterMarks, type MarkFilter } from './markFilter';

@@ -7,7 +7,7 @@ import { useLibraryQuery } from '../../store/queries';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout } from '../../styles';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 /** What can be done with a passage without an account. */
 export function PassageActions({ passage }: { passage: PassageRef }): ReactElement {

@@ -1,6 +1,6 @@
 import type { PassageRef } from '../../../core/scripture/passageRef';
 import type { Scan } from '../../workflows/scan/scanPhoto';
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { ScanReviewScreen } from './scanReviewScreen';
 import { ScanScreen } from './scanScreen';
 import { ScanStudyScreen } from './scanStudyScreen';

@@ -8,8 +8,8 @@ import { SPACE } from '../../constants/layout';
 import { CameraRefused } from '../../ports/photoSource';
 import { useServices } from '../../store/services';
 import { usePalette } from '../../theme';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { OriginTile } from './originTile';
 import { useScanner } from './useScanner';
 

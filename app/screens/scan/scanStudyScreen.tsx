@@ -7,8 +7,8 @@ import { useAction } from '../../store/useAction';
 import { createScanNote } from '../../workflows/scan/createScanNote';
 import { Fact } from '../ai/fact';
 import { PassageCard } from '../bible/passageCard';
-import { Page } from '../shared/page';
-import { type ScreenProps, useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { type ScreenProps, useRouter } from '../common/routes';
 
 export function ScanStudyScreen({ route }: ScreenProps<'ScanStudy'>): ReactElement {
   const { passage } = route.params;

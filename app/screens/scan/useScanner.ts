@@ -3,7 +3,7 @@ import type { PhotoOrigin } from '../../ports/photoSource';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { scanPhoto } from '../../workflows/scan/scanPhoto';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 
 interface Scanner {
   start: (origin: PhotoOrigin) => void;

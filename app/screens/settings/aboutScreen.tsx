@@ -5,7 +5,7 @@ import app from '../../../app.json';
 import icon from '../../../assets/icon.png';
 import { Text } from '../../components/text';
 import { RADIUS, SPACE } from '../../constants/layout';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 import { Topics } from './topics';
 
 const TOPICS = {

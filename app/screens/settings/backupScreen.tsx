@@ -9,7 +9,7 @@ import { Section } from '../../components/section';
 import { StepBar } from '../../components/stepBar';
 import { Text } from '../../components/text';
 import { useServices } from '../../store/services';
-import { Page } from '../shared/page';
+import { Page } from '../common/page';
 import { useLastBackup } from './useLastBackup';
 import { type Direction, useTransfer } from './useTransfer';
 

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/dialog';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { deleteEverything } from '../../workflows/deleteEverything';
-import { useRouter } from '../shared/routes';
+import { useRouter } from '../common/routes';
 import { useLastBackup } from './useLastBackup';
 
 export function DeleteEverything(): ReactElement {

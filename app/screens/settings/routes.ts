@@ -1,4 +1,4 @@
-import type { ScreenTable } from '../shared/routes';
+import type { ScreenTable } from '../common/routes';
 import { AboutScreen } from './aboutScreen';
 import { BackupScreen } from './backupScreen';
 import { PrivacyScreen } from './privacyScreen';

@@ -5,8 +5,8 @@ import { Section } from '../../components/section';
 import { usePreference } from '../../store/services';
 import { AccountSettings } from '../account/accountSettings';
 import { ReminderSettings } from '../reflection/reminderSettings';
-import { Page } from '../shared/page';
-import { useRouter } from '../shared/routes';
+import { Page } from '../common/page';
+import { useRouter } from '../common/routes';
 import { DeleteEverything } from './deleteEverything';
 import { useLastBackup } from './useLastBackup';
 

@@ -15,8 +15,8 @@ import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { layout, themedSheet } from '../../styles';
 import { measureStorage, removeAudio, type SizedAudio, type StorageUse } from '../../workflows/storage';
-import { Loaded } from '../shared/loaded';
-import { Page } from '../shared/page';
+import { Loaded } from '../common/loaded';
+import { Page } from '../common/page';
 
 function Totals({ audio, photoBytes, databaseBytes }: StorageUse): ReactElement {
   const sizes = { Audio: sumBy(audio, ({ bytes }) => bytes), Photos: photoBytes, Text: databaseBytes };

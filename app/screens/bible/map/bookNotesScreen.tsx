@@ -10,9 +10,9 @@ import { notesInBook } from '../../../db/noteReferences';
 import { useLibraryQuery } from '../../../store/queries';
 import { layout } from '../../../styles';
 import { NoteRow } from '../../library/noteRow';
-import { Loaded } from '../../shared/loaded';
-import { Page } from '../../shared/page';
-import type { ScreenProps } from '../../shared/routes';
+import { Loaded } from '../../common/loaded';
+import { Page } from '../../common/page';
+import type { ScreenProps } from '../../common/routes';
 import { useOpenBook } from '../bookRow';
 
 const renderNote = ({ item }: { item: NoteSummary }): ReactElement => (

@@ -6,7 +6,7 @@ import { isWholeChapter, type PassageRef } from '../../../../core/scripture/pass
 import { useChapterText, useMarginalia } from '../../../store/chapter';
 import { usePreference } from '../../../store/services';
 import { layout } from '../../../styles';
-import { Loaded } from '../../shared/loaded';
+import { Loaded } from '../../common/loaded';
 import { ChapterText } from './chapterText';
 import { PageTurners, swipeToTurn } from './pageTurners';
 import { SelectionSheet } from './selectionSheet';

@@ -9,7 +9,7 @@ import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
 import { SPACE } from '../../../constants/layout';
 import { layout } from '../../../styles';
-import { useRouter } from '../../shared/routes';
+import { useRouter } from '../../common/routes';
 import { TranslationButton } from '../translationButton';
 import { AppearanceSheet } from './appearanceSheet';
 import { ChapterChooser } from './chapterChooser';

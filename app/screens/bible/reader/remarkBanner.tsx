@@ -7,7 +7,7 @@ import { Banner } from '../../../components/banner';
 import { Button } from '../../../components/button';
 import { SPACE } from '../../../constants/layout';
 import { usePreference } from '../../../store/services';
-import { useRouter } from '../../shared/routes';
+import { useRouter } from '../../common/routes';
 
 export function RemarkBanner({ remark: { message, movedTo } }: { remark: NumberingRemark }): ReactElement {
   const router = useRouter();

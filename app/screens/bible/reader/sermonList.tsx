@@ -7,7 +7,7 @@ import { formatRef } from '../../../../core/scripture/passageRef';
 import { Button } from '../../../components/button';
 import { LinkRow } from '../../../components/rows';
 import type { SermonMention } from '../../../db/noteReferences';
-import { type Routes, useRouter } from '../../shared/routes';
+import { type Routes, useRouter } from '../../common/routes';
 
 const SHOWN_AT_A_TIME = 10;
 

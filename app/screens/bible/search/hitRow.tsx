@@ -9,7 +9,7 @@ import { SPACE } from '../../../constants/layout';
 import type { VerseHit } from '../../../db/bibleSearch';
 import { usePreference } from '../../../store/services';
 import { layout, themedSheet } from '../../../styles';
-import { useRouter } from '../../shared/routes';
+import { useRouter } from '../../common/routes';
 
 export function HitRow({ hit: { ref: passage, snippet, translation } }: { hit: VerseHit }): ReactElement {
   const router = useRouter();

@@ -10,7 +10,7 @@ import { SPACE, TARGET } from '../../../constants/layout';
 import type { SearchScope, VerseHit } from '../../../db/bibleSearch';
 import { type SearchOutcome, useBibleSearch, useMatchCount } from '../../../store/bibleSearch';
 import { layout } from '../../../styles';
-import { Loaded } from '../../shared/loaded';
+import { Loaded } from '../../common/loaded';
 import { BookRow } from '../bookRow';
 import { PassageCard } from '../passageCard';
 import { HitRow } from './hitRow';
