@@ -1,5 +1,4 @@
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { subDays, subWeeks } from 'date-fns';
 import { paintPassage, savePassage, writeVerseNote } from '../../app/db/bibleMarks';
@@ -10,6 +9,7 @@ import { verseRef } from '../../core/scripture/verse';
 import { type NodeLibrary, openNodeLibrary } from '../node/library';
 import { generateNotes } from './generatedNotes';
 import { addSpokenSermons } from './spokenSermons';
+import { inTempFolder } from '../node/tempFolder';
 
 const STREAK_DAYS = 12;
 
@@ -35,8 +35,7 @@ async function addMarksAndStreak({ library: { db }, preferences, clock }: NodeLi
 
 /** A lived-in library as a backup file, which a browser or a phone loads through Settings. */
 export async function writeSampleBackup(file: string, olderNotes: number): Promise<void> {
-  const root = mkdtempSync(join(tmpdir(), 'sundayleaf-'));
-  try {
+  return inTempFolder(async (root) => {
     const context = await openNodeLibrary(root);
     await generateNotes(context.library, olderNotes, {
       now: subWeeks(context.clock.now(), 4),
@@ -46,7 +45,5 @@ export async function writeSampleBackup(file: string, olderNotes: number): Promi
     await addMarksAndStreak(context);
     await writeBackup(context, 'sample.zip', { withMedia: true });
     copyFileSync(join(root, 'sample.zip'), file);
-  } finally {
-    rmSync(root, { recursive: true });
-  }
+  });
 }

@@ -1,5 +1,4 @@
-import { mkdirSync, mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import Sqlite from 'better-sqlite3';
@@ -9,6 +8,7 @@ import type { Context } from '../../app/workflows/context';
 import { SEED_FOLDER } from '../browser/opfs';
 import { connectTo } from '../node/databases';
 import { createNodeFileStore } from '../node/fileStore';
+import { inTempFolder } from '../node/tempFolder';
 
 export type Seed = Pick<Context, 'library' | 'files' | 'media'>;
 
@@ -36,8 +36,7 @@ async function copyIntoBrowser(page: Page, root: string): Promise<void> {
 
 /** Builds a library under Node with the app's own code, and installs it in the browser. Open the app afterwards. */
 export async function seedBrowser<T>(page: Page, fill: (seed: Seed) => Promise<T>): Promise<T> {
-  const root = mkdtempSync(join(tmpdir(), 'sundayleaf-'));
-  try {
+  return inTempFolder(async (root) => {
     mkdirSync(join(root, SEED_FOLDER));
     const database = new Sqlite(join(root, SEED_FOLDER, 'library.db'));
     const files = createNodeFileStore(root);
@@ -49,7 +48,5 @@ export async function seedBrowser<T>(page: Page, fill: (seed: Seed) => Promise<T
     database.close();
     await copyIntoBrowser(page, root);
     return result;
-  } finally {
-    rmSync(root, { recursive: true, force: true });
-  }
+  });
 }

@@ -1,21 +1,12 @@
 import { sumBy } from 'es-toolkit/math';
-import { type StartJob, type UploadPart, uploadPartsOf } from '../../../core/jobs/contract';
+import { type StartJob, uploadPartsOf } from '../../../core/jobs/contract';
 import { UserError } from '../../../core/userError';
 import { findNote } from '../../db/notes';
 import type { AudioRange } from '../../../core/audio/audioRange';
-import type { FileStore } from '../../ports/fileStore';
+import { withReader } from '../../ports/withReader';
 import { type AudioPiece, cutAudio } from '../recording/cutAudio';
 import { advance, attemptSending, holdWhile, type JobRun, untilAnswered } from './jobRun';
 import { AUDIO_GONE_MESSAGE, audioLimitProblem, sizesOf } from './outgoing';
-
-async function readPart(files: FileStore, path: string, { offset, length }: UploadPart): Promise<Uint8Array> {
-  const reader = await files.openReader(path);
-  try {
-    return await reader.read(offset, length);
-  } finally {
-    await reader.close();
-  }
-}
 
 function waitForWifiIfAsked(run: JobRun): Promise<void> {
   const { preferences, network } = run.context;
@@ -43,7 +34,9 @@ async function uploadPieces(run: JobRun, pieces: AudioPiece[]): Promise<void> {
     report({ progress: { stage: 'uploading', done: bytesBefore(next), total } });
     const part = parts[next]!;
     const query = { requestId: job.id, fileBytes, part: next, durationSec };
-    const bytes = await readPart(context.files, pieces[part.file]!.path, part);
+    const bytes = await withReader(context.files, pieces[part.file]!.path, (file) =>
+      file.read(part.offset, part.length),
+    );
     const reply = await untilAnswered(run, async () => {
       await waitForWifiIfAsked(run);
       return run.uplink.runExclusive(() =>

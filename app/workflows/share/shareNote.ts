@@ -7,6 +7,8 @@ import type { NoteDocument } from '../../../core/share/noteDocument';
 import { asPlainText } from '../../../core/share/plainText';
 import { UserError } from '../../../core/userError';
 import { type FileStore, TEMP_FOLDER } from '../../ports/fileStore';
+import { withReader } from '../../ports/withReader';
+import { withWriter } from '../../ports/withWriter';
 import type { Context } from '../context';
 
 /** Android passes shared text between apps in a small buffer, so more than this goes as a file. */
@@ -25,8 +27,7 @@ async function shareAsFile(
   text: string,
 ): Promise<void> {
   const path = `${TEMP_FOLDER}/${name}`;
-  const writer = await files.openWriter(path);
-  await writer.write(new TextEncoder().encode(text)).finally(() => writer.close());
+  await withWriter(files, path, (writer) => writer.write(new TextEncoder().encode(text)));
   await sharing.shareFile({ url: await files.urlOf(path), name, mimeType });
 }
 
@@ -43,8 +44,7 @@ async function readPictures(files: FileStore, { sections }: NoteDocument): Promi
         `A PDF holds up to ${MAX_PHOTO_MEGABYTES} MB of photos. Leave out Photos to share this note.`,
       );
     }
-    const reader = await files.openReader(block.uri);
-    const bytes = await reader.read(0, size).finally(() => reader.close());
+    const bytes = await withReader(files, block.uri, (file) => file.read(0, size));
     pictures.set(block.uri, `data:image/jpeg;base64,${fromByteArray(bytes)}`);
   }
   return pictures;
