@@ -1,4 +1,5 @@
 import {
+  configure,
   type FileEntry,
   Reader,
   Uint8ArrayReader,
@@ -12,8 +13,11 @@ import type { FileStore } from '../../ports/fileStore';
 import { withReader } from '../../ports/withReader';
 import { withWriter } from '../../ports/withWriter';
 
-/** A phone has no workers. Audio and photos, which are most of a backup, are compressed already. */
-const OPTIONS = { useWebWorkers: false, level: 0, checkSignature: true };
+// A phone has no workers, and its streams are JavaScript that costs the same for a chunk of any size.
+configure({ useWebWorkers: false, chunkSize: 512 * 1024 });
+
+/** Audio and photos, which are most of a backup, are compressed already. */
+const OPTIONS = { level: 0, checkSignature: true };
 
 const LEAVES_ITS_FOLDER = /^([a-z]:|[\\/])|(^|[\\/])\.\.([\\/]|$)/i;
 
