@@ -1,5 +1,5 @@
-import { type SQL, sql } from 'drizzle-orm';
-import { BOOK_CODES, type BookCode, booksOf, isBookCode, type Testament } from '../../core/scripture/books';
+import { type SQL, sql, StringChunk } from 'drizzle-orm';
+import { type BookCode, booksOf, isBookCode, type Testament } from '../../core/scripture/books';
 import type { PassageRef } from '../../core/scripture/passageRef';
 import { otherTranslation, type Translation, TRANSLATIONS } from '../../core/scripture/translations';
 import { refAtPlace, versePlace } from '../../core/scripture/verse';
@@ -15,12 +15,9 @@ const MOST_COMPLETIONS = 16;
 const SNIPPET_WORDS = 48;
 
 /** One for each column of the index, which are in the order of `TRANSLATIONS`. */
-const SNIPPETS = sql.raw(
-  TRANSLATIONS.map(
-    (_, column) =>
-      `snippet(verse_search, ${column}, '${MATCH_START}', '${MATCH_END}', '…', ${SNIPPET_WORDS})`,
-  ).join(', '),
-);
+const SNIPPETS = TRANSLATIONS.map(
+  (_, column) => `snippet(verse_search, ${column}, '${MATCH_START}', '${MATCH_END}', '…', ${SNIPPET_WORDS})`,
+).join(', ');
 
 export type SearchScope = 'all' | Testament | BookCode;
 
@@ -81,17 +78,24 @@ async function plan(db: Db, typed: string): Promise<BibleQuery | null> {
   });
 }
 
-function matching(expression: string, scope: SearchScope): SQL {
-  const books = isBookCode(scope) ? [scope] : scope === 'all' ? BOOK_CODES : booksOf(scope);
-  const [first, last] = [versePlace(books[0]!, 0, 0), versePlace(books.at(-1)!, 999, 999)];
-  return sql`FROM verse_search WHERE verse_search MATCH ${expression}
-    AND rowid BETWEEN CAST(${first} AS INTEGER) AND CAST(${last} AS INTEGER)`;
+function within(scope: SearchScope): string {
+  if (scope === 'all') return '';
+  const books = isBookCode(scope) ? [scope] : booksOf(scope);
+  return `AND rowid BETWEEN ${versePlace(books[0]!, 0, 0)} AND ${versePlace(books.at(-1)!, 999, 999)}`;
 }
+
+/** Only the expression holds typed text and is bound: assembling many pieces takes longer than a rare word's search. */
+const selectMatches = (columns: string, expression: string, scope: SearchScope, ending = ''): SQL =>
+  sql.fromList([
+    new StringChunk(`SELECT ${columns} FROM verse_search WHERE verse_search MATCH `),
+    sql.param(expression),
+    new StringChunk(` ${within(scope)} ${ending}`),
+  ]);
 
 async function wordMeant(db: Db, word: string): Promise<string | undefined> {
   const inUse = await db.values(sql`
     SELECT 1 FROM search_words WHERE word BETWEEN ${word} AND ${`${word}~`}
-    UNION ALL SELECT 1 ${matching(ftsPhrase([word]), 'all')} LIMIT 1`);
+    UNION ALL ${selectMatches('1', ftsPhrase([word]), 'all')} LIMIT 1`);
   if (inUse.length > 0) return undefined;
   const alike = await db.values<[string]>(sql`
     SELECT word FROM search_words WHERE word BETWEEN ${word[0]} AND ${`${word[0]}~`}
@@ -116,9 +120,10 @@ async function readHits(
   { wordCount }: BibleQuery,
   slice: { expression: string; ranked: boolean; offset: number; limit: number },
 ): Promise<VerseHit[]> {
-  const rows = await db.values<[number, string | null, string | null]>(sql`
-    SELECT rowid, ${SNIPPETS} ${matching(slice.expression, scope)}
-    ORDER BY ${slice.ranked ? sql`rank` : sql`rowid`} LIMIT ${slice.limit} OFFSET ${slice.offset}`);
+  const ending = `ORDER BY ${slice.ranked ? 'rank' : 'rowid'} LIMIT ${slice.limit} OFFSET ${slice.offset}`;
+  const rows = await db.values<[number, string | null, string | null]>(
+    selectMatches(`rowid, ${SNIPPETS}`, slice.expression, scope, ending),
+  );
   const other = otherTranslation(open);
   return rows.map(([place, web, kjv]) => {
     const snippets = { WEB: web ?? '', KJV: kjv ?? '' };
@@ -155,6 +160,6 @@ export async function countBibleMatches(
 ): Promise<number> {
   const query = await plan(db, typed);
   if (!query) return 0;
-  const [row] = await db.values<[number]>(sql`SELECT count(*) ${matching(query.everyTerm, scope)}`);
+  const [row] = await db.values<[number]>(selectMatches('count(*)', query.everyTerm, scope));
   return row![0];
 }

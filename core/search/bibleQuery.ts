@@ -18,12 +18,13 @@ export interface BibleQuery {
   tiers: string[];
   /** For wording that neither translation has: any less common word, or any three words in a row. */
   nearMiss: string | null;
-  /** Ranking reads every match, and among thousands it tells the reader nothing. */
+  /** Ranking reads every match, and tells the reader nothing among thousands, or among one word's handful. */
   worthRanking: boolean;
   wordCount: number;
 }
 
 const MOST_VERSES_RANKED = 800;
+const MOST_VERSES_AT_A_GLANCE = 12;
 const MOST_VERSES_OF_A_TELLING_WORD = 2500;
 const WORDS_IN_A_SAYING = 5;
 
@@ -70,7 +71,11 @@ export function planBibleQuery(terms: SearchTerm[], vocabulary: Vocabulary): Bib
   const planned = terms.map((term) => planTerm(term, vocabulary));
   const everyTerm = ftsAll(planned.map(({ asTyped, otherForms }) => ftsAny([asTyped, ...otherForms])));
   const asTyped = asPhrase(words, vocabulary.completions);
-  const worthRanking = planned.some(({ verseCount }) => verseCount <= MOST_VERSES_RANKED);
+  const fitsAGlance =
+    words.length === 1 &&
+    vocabulary.completions.length === 0 &&
+    planned[0]!.verseCount <= MOST_VERSES_AT_A_GLANCE;
+  const worthRanking = !fitsAGlance && planned.some(({ verseCount }) => verseCount <= MOST_VERSES_RANKED);
   const hasLooserMatches = terms.length > 1 || (worthRanking && planned[0]!.otherForms.length > 0);
   return {
     everyTerm,

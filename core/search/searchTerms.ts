@@ -10,7 +10,8 @@ const MAX_CHARACTERS = 400;
 const MAX_TERMS = 32;
 
 const QUOTED_OR_BARE =
-  /["“”„«»]([^"“”„«»]*)["“”„«»]?|[\p{L}\p{M}\p{N}]+(?:['‘’`\-‐‑][\p{L}\p{M}\p{N}]+|[:.]\d+)*/gu;
+  /["“”„«»][^"“”„«»]*["“”„«»]?|[\p{L}\p{M}\p{N}]+(?:['‘’`\-‐‑][\p{L}\p{M}\p{N}]+|[:.]\d+)*/gu;
+const OPENS_QUOTE = /^["“”„«»]/;
 const WORD = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 /** Unicode counts this apostrophe, which some keyboards type, as a letter. */
@@ -20,15 +21,13 @@ const LETTER_APOSTROPHE = /ʼ/g;
 export function parseSearchTerms(typed: string): SearchTerm[] {
   const text = typed.trimStart().slice(0, MAX_CHARACTERS).toLowerCase().replace(LETTER_APOSTROPHE, '’');
   const terms: SearchTerm[] = [];
-  for (const match of text.matchAll(QUOTED_OR_BARE)) {
-    const words = match[0].match(WORD);
-    if (!words) continue;
-    const endsText = match.index + match[0].length === text.length;
-    terms.push({
-      words,
-      quoted: match[1] !== undefined,
-      unfinished: endsText && text.endsWith(words.at(-1)!),
-    });
-  }
+  // Not `matchAll`, which compiles a copy of the pattern at each call.
+  const pieces = text.match(QUOTED_OR_BARE) ?? [];
+  pieces.forEach((piece, position) => {
+    const words = piece.match(WORD);
+    if (!words) return;
+    const unfinished = position === pieces.length - 1 && text.endsWith(words.at(-1)!);
+    terms.push({ words, quoted: OPENS_QUOTE.test(piece), unfinished });
+  });
   return terms.slice(0, MAX_TERMS);
 }

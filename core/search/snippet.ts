@@ -15,8 +15,8 @@ export function snippetParts(snippet: string): SnippetPart[] {
   return [{ text: lead, matched: false }, ...parts].filter(({ text }) => text !== '');
 }
 
+const MARKED = new RegExp(`${MATCH_START}[^${MATCH_END}]*`, 'g');
+
 /** How many different words are marked. */
-export function matchedWordCount(snippet: string): number {
-  const marked = snippetParts(snippet).filter(({ matched }) => matched);
-  return new Set(marked.flatMap(({ text }) => text.toLowerCase().split(/\W+/))).size;
-}
+export const matchedWordCount = (snippet: string): number =>
+  new Set(snippet.match(MARKED)?.join('').toLowerCase().match(/\w+/g)).size;
