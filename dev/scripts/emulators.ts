@@ -2,7 +2,7 @@ import { execFileSync, spawn } from 'node:child_process';
 import { mkdirSync, openSync, readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { attempt, once } from 'es-toolkit';
-import { FUNCTIONS_URL, HUB_URL, PROJECT_ID } from '../addresses';
+import { EMULATORS, FUNCTIONS_URL, HUB_URL, PROJECT_ID } from '../addresses';
 import { NO_METADATA_SERVER } from '../emulatorAdmin';
 
 export const EMULATOR_LOG = '.cache/emulators.log';
@@ -18,6 +18,8 @@ const CLI_ENVIRONMENT = {
   // The CLI asks npm for newer versions, which takes over a minute where there is no network.
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
+  // It also fetches its news from a subdomain of this address, which we use for nothing else.
+  FIREBASE_REALTIME_URL: `http://localhost:${EMULATORS.hub.port}`,
 };
 
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
