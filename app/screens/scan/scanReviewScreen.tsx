@@ -32,7 +32,7 @@ function Finding({ scan, passage }: { scan: Scan; passage?: PassageRef }): React
   return (
     <>
       <View>
-        <Text variant="serifHeading" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="serifTitle" role="heading" maxFontSizeMultiplier={1.3}>
           {formatRef(passage ?? detected)}
         </Text>
         <Text variant="meta" tone="hint">
