@@ -26,6 +26,8 @@ export interface RefProblem {
 
 export const MAX_ENTERED_VERSES = 50;
 
+export const countVerses = (ref: UncheckedRef): number => ref.verseEnd - ref.verseStart + 1;
+
 const isWithin = (value: number, last: number): boolean =>
   Number.isInteger(value) && value >= 1 && value <= last;
 
@@ -53,7 +55,7 @@ export const passageExists = (ref: UncheckedRef): ref is PassageRef => existence
 
 /** The rule for what the user enters or sends: the passage exists, and is not too long. */
 export function entryProblem(ref: UncheckedRef): RefProblem | null {
-  const tooLong = ref.verseEnd - ref.verseStart >= MAX_ENTERED_VERSES;
+  const tooLong = countVerses(ref) > MAX_ENTERED_VERSES;
   return (
     existenceProblem(ref) ??
     (tooLong ? { field: 'verseEnd', message: `Choose at most ${MAX_ENTERED_VERSES} verses.` } : null)

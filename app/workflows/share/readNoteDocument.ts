@@ -1,7 +1,7 @@
 import { compact, sortBy, uniqBy } from 'es-toolkit/array';
 import type { ResultRef } from '../../../core/jobs/result';
 import { formatNoteDate, sermonDate } from '../../../core/library/noteDate';
-import { formatRef, packRef, type PassageRef } from '../../../core/scripture/passageRef';
+import { countVerses, formatRef, packRef, type PassageRef } from '../../../core/scripture/passageRef';
 import { asMarkdown } from '../../../core/share/markdown';
 import type { NoteDocument } from '../../../core/share/noteDocument';
 import { type NoteContents, noteSections } from '../../../core/share/noteSections';
@@ -26,7 +26,7 @@ async function quote(
 ): Promise<NoteContents['passages'][number]> {
   const generated = ref.origin !== 'scanned';
   const passage =
-    generated && ref.verseEnd - ref.verseStart >= MAX_QUOTED_VERSES
+    generated && countVerses(ref) > MAX_QUOTED_VERSES
       ? null
       : await readPassageText(bundled, preferences.store.getState().translation, ref);
   const remarks = compact([passage?.translation, ref.origin === 'suggested' && 'suggested by AI']).join(', ');

@@ -1,6 +1,6 @@
 import { maxBy, minBy } from 'es-toolkit/array';
 import { type BookCode, lastVerse } from '../books';
-import { type PassageRef, wholeChapter } from '../passageRef';
+import { countVerses, type PassageRef, wholeChapter } from '../passageRef';
 import { type Cursor, type Words, words } from './cursor';
 import type { Mention } from './mention';
 
@@ -44,7 +44,7 @@ const WEIGHTS = {
   returns: 0.5,
 };
 
-const lengthOf = (ref: PassageRef | undefined): number => (ref ? ref.verseEnd - ref.verseStart + 1 : 0);
+const lengthOf = (ref: PassageRef | undefined): number => (ref ? countVerses(ref) : 0);
 
 const standing = (open: OpenChapter, at: number): number =>
   WEIGHTS.visits * Math.log(open.visits) +

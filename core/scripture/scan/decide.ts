@@ -1,5 +1,5 @@
 import { uniqWith } from 'es-toolkit/array';
-import { isWholeChapter, MAX_ENTERED_VERSES, type PassageRef, refsOverlap } from '../passageRef';
+import { countVerses, isWholeChapter, MAX_ENTERED_VERSES, type PassageRef, refsOverlap } from '../passageRef';
 import type { Candidate } from './candidate';
 
 export interface PageMatch {
@@ -21,7 +21,6 @@ const CAPTION_WORDS = 3;
 /** A page this short is a slide or a card, whose reference is its own and no cross-reference. */
 const QUOTE_WORDS = 60;
 
-const lengthOf = (ref: PassageRef): number => ref.verseEnd - ref.verseStart + 1;
 const touches = ({ refs }: Candidate, ref: PassageRef): boolean => refs.some((own) => refsOverlap(own, ref));
 const isCloseTo = (best: Candidate, rival: Candidate): boolean =>
   best.score - rival.score < TOSS_UP + best.score * 0.08;
@@ -34,8 +33,10 @@ const isConvincing = ({ score, overlap, pageShare }: Candidate): boolean =>
 function isCaptionOf(printed: PassageRef, { refs: [read] }: Candidate): boolean {
   if (!read || !refsOverlap(printed, read)) return false;
   const holdsAll = printed.verseStart <= read.verseStart && read.verseEnd <= printed.verseEnd;
-  const isCutShort = printed.verseStart === read.verseStart && lengthOf(read) <= 2;
-  return holdsAll && !isWholeChapter(printed) && (isCutShort || lengthOf(printed) <= lengthOf(read) + 2);
+  const isCutShort = printed.verseStart === read.verseStart && countVerses(read) <= 2;
+  return (
+    holdsAll && !isWholeChapter(printed) && (isCutShort || countVerses(printed) <= countVerses(read) + 2)
+  );
 }
 
 function answer(first: PassageRef[], others: PassageRef[], unsure: boolean): PageMatch {
