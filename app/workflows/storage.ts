@@ -1,4 +1,5 @@
 import { audioPartsOf } from '../../core/notes/note';
+import { awaitsResult } from '../../core/notes/status';
 import { UserError } from '../../core/userError';
 import type { Db } from '../db/db';
 import { markDiscarded } from '../db/discardedFiles';
@@ -45,7 +46,7 @@ export async function removeAudio(
   await context.library.transaction(async (tx) => {
     const note = await findNote(tx, noteId);
     if (!note) return;
-    if (note.status === 'queued' || note.status === 'processing') {
+    if (awaitsResult(note.status)) {
       throw new UserError(
         'This audio is being processed. Wait for that to finish, or cancel it in the note.',
       );

@@ -7,12 +7,17 @@ export type StatusEvent =
   /** The user gave up on a failure. */
   | { type: 'dismiss'; hasResult: boolean };
 
+const AWAITING: NoteStatus[] = ['queued', 'processing'];
+
+export const awaitsResult = (status: NoteStatus): status is 'queued' | 'processing' =>
+  AWAITING.includes(status);
+
 const APPLIES_TO: Record<StatusEvent['type'], NoteStatus[]> = {
   confirm: ['draft', 'ready', 'failed'],
   begin: ['queued'],
   finish: ['processing'],
-  fail: ['queued', 'processing'],
-  cancel: ['queued', 'processing'],
+  fail: AWAITING,
+  cancel: AWAITING,
   dismiss: ['failed'],
 };
 

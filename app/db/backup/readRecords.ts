@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { awaitsResult } from '../../../core/notes/status';
 import { findAiResult } from '../aiResults';
 import { listAudioMarks } from '../audioMarks';
 import { listCards } from '../cards';
@@ -37,7 +38,7 @@ export async function readNoteRecord(db: Db, id: string): Promise<NoteRecord | n
   return {
     note: {
       ...note,
-      status: note.status === 'queued' || note.status === 'processing' ? settled : note.status,
+      status: awaitsResult(note.status) ? settled : note.status,
     },
     result,
     attachments: await listPhotos(db, id),

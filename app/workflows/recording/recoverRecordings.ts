@@ -1,4 +1,5 @@
 import { formatAudioTime } from '../../../core/audioTime';
+import { awaitsResult } from '../../../core/notes/status';
 import { listDiscarded } from '../../db/discardedFiles';
 import { findNote } from '../../db/notes';
 import { listSegments, saveRemark } from '../../db/recordings';
@@ -25,7 +26,7 @@ async function adoptStrayTakes(context: Context): Promise<void> {
 async function recover(context: Context, noteId: string): Promise<void> {
   const note = await findNote(context.library.db, noteId);
   // Audio that is being sent must stay as it is.
-  if (!note || note.status === 'queued' || note.status === 'processing') return;
+  if (!note || awaitsResult(note.status)) return;
 
   const { durationSec } = await finishRecording(context, noteId);
   if (note.audioUri !== null || durationSec === 0) return;
