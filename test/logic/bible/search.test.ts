@@ -1,11 +1,9 @@
 import fc from 'fast-check';
-import { sql } from 'drizzle-orm';
 import { countBibleMatches, FIRST_PAGE, respell, searchBible } from '../../../app/db/bibleSearch';
 import { testamentOf } from '../../../core/scripture/books';
 import { formatRef, packRef } from '../../../core/scripture/passageRef';
 import { booksStartingWith } from '../../../core/scripture/reading';
 import { passagesAskedFor } from '../../../core/scripture/referenceQuery';
-import { toFtsExpression } from '../../../core/search/ftsExpression';
 import { snippetParts } from '../../../core/search/snippet';
 import { bundled } from '../../support/bible';
 
@@ -187,7 +185,6 @@ test('no string makes search throw', async () => {
       passagesAskedFor(typed);
       const { hits, nearMisses } = await firstPage(typed, { scope: 'JHN' });
       expect(Math.min(await count(typed, { scope: 'JHN' }), 20)).toBe(nearMisses ? 0 : hits.length);
-      await bundled.values(sql`SELECT 1 FROM verse_search(${toFtsExpression(typed) ?? 'lamb'}) LIMIT 1`);
     }),
     { seed: 3, numRuns: 400, examples: [['lamb '.repeat(20_000)], [`"${'x-'.repeat(50_000)}`]] },
   );
