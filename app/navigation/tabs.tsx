@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { BibleScreen } from '../screens/bible/bibleScreen';
 import { HomeScreen } from '../screens/home/homeScreen';
 import { LibraryScreen } from '../screens/library/libraryScreen';
@@ -11,10 +12,11 @@ import { TabBar } from './tabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
+  const still = useReducedMotion();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, animation: still ? 'none' : 'fade' }}
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
