@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
@@ -9,21 +9,33 @@ import { Text } from './text';
 export interface FieldProps extends Omit<TextInputProps, 'label' | 'error' | 'theme' | 'ref' | 'right'> {
   label: string;
   error?: string | null;
+  /** Marks it as wrong where the reason is given elsewhere. */
+  invalid?: boolean;
   hint?: string;
   /** An `IconButton` at the field's end. */
   accessory?: ReactElement;
 }
 
-export function Field({ label, error, hint, accessory, style, ...rest }: FieldProps): ReactElement {
+/** Paper's floating label keeps to one line in a notch of fixed height. Larger text gets a label above the field. */
+const LARGEST_FLOATING_SCALE = 1.2;
+
+export function Field({ label, error, invalid, hint, accessory, style, ...rest }: FieldProps): ReactElement {
   const styles = useSheet();
+  const floats = useWindowDimensions().fontScale <= LARGEST_FLOATING_SCALE;
   return (
     <View style={styles.field}>
+      {!floats && (
+        <Text aria-hidden variant="secondary" tone="hint">
+          {label}
+        </Text>
+      )}
       <View style={styles.box}>
         <TextInput
           mode="outlined"
-          label={label}
+          label={floats ? label : undefined}
           aria-label={label}
-          error={Boolean(error)}
+          error={invalid || Boolean(error)}
+          maxFontSizeMultiplier={0}
           outlineStyle={styles.outline}
           contentStyle={accessory && styles.beforeAccessory}
           style={[rest.multiline && styles.multiline, style]}
