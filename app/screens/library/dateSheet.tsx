@@ -1,9 +1,8 @@
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { createContext, type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 import { Button, IconButton } from '../../components/button';
 import { MonthGrid, useMonthFrame } from '../../components/monthGrid';
 import { Sheet } from '../../components/sheet';
@@ -25,19 +24,15 @@ interface Props extends DateChoice {
   onDismiss: () => void;
 }
 
-const ChoiceContext = createContext<DateChoice | null>(null);
-
-function Day({ date }: { date?: DateData }): ReactElement {
+function Day({ date, number, value, onChange }: DateChoice & { date: string; number: number }): ReactElement {
   const styles = useSheet();
-  const { value, onChange } = use(ChoiceContext)!;
-  const { dateString, day } = date!;
-  const chosen = dateString === value;
+  const chosen = date === value;
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
-      label={format(parseISO(dateString), 'EEEE, MMMM d, yyyy')}
-      onPress={() => onChange(dateString)}
+      label={format(parseISO(date), 'EEEE, MMMM d, yyyy')}
+      onPress={() => onChange(date)}
       style={[styles.day, chosen && styles.chosen]}
     >
       <Text
@@ -45,7 +40,7 @@ function Day({ date }: { date?: DateData }): ReactElement {
         tone={chosen ? 'onAccent' : 'text'}
         maxFontSizeMultiplier={1.5}
       >
-        {day}
+        {number}
       </Text>
     </Touchable>
   );
@@ -72,9 +67,9 @@ export function DateSheet({ value, onChange, openAt, ...sheet }: Props): ReactEl
           <IconButton icon="chevron-forward" label="Next month" onPress={() => turn(1)} />
           <IconButton icon="play-forward-outline" tone="hint" label="Next year" onPress={() => turn(12)} />
         </View>
-        <ChoiceContext value={{ value, onChange: choose }}>
-          <MonthGrid month={format(month, 'yyyy-MM')} dayComponent={Day} />
-        </ChoiceContext>
+        <MonthGrid month={format(month, 'yyyy-MM')}>
+          {(date, number) => <Day date={date} number={number} value={value} onChange={choose} />}
+        </MonthGrid>
       </View>
       {value ? <Button kind="outlined" label="Clear date" onPress={() => choose(null)} /> : null}
     </Sheet>
@@ -89,7 +84,6 @@ const useSheet = themedSheet((palette) => ({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 0,
     borderRadius: RADIUS.pill,
   },
   chosen: { backgroundColor: palette.accent },

@@ -1,6 +1,5 @@
-import { createContext, type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { DateData } from 'react-native-calendars';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
@@ -15,22 +14,22 @@ export interface CalendarDays {
   onOpenDay: (date: string) => void;
 }
 
-/** The calendar builds its own cells, and hands them only their date. */
-export const CalendarDaysContext = createContext<CalendarDays | null>(null);
+interface Props extends CalendarDays {
+  date: string;
+  number: number;
+}
 
-export function CalendarDay({ date }: { date?: DateData }): ReactElement {
+export function CalendarDay({ date, number, today, days, onOpenDay }: Props): ReactElement {
   const styles = useSheet();
-  const { today, days, onOpenDay } = use(CalendarDaysContext)!;
-  const { dateString, day: number } = date!;
-  const day = days.find((candidate) => candidate.date === dateString);
+  const day = days.find((candidate) => candidate.date === date);
   const completed = Boolean(day?.completedAt);
-  const isToday = dateString === today;
+  const isToday = date === today;
 
   const face = (
     <View style={[styles.face, completed && styles.completed, isToday && styles.today]}>
       <Text
         variant={day || isToday ? 'smallLabel' : 'secondary'}
-        tone={completed ? 'onDone' : dateString > today ? 'inactive' : 'text'}
+        tone={completed ? 'onDone' : date > today ? 'inactive' : 'text'}
         maxFontSizeMultiplier={1.4}
       >
         {number}
@@ -42,26 +41,16 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement {
   );
   if (!day) return <View style={styles.cell}>{face}</View>;
 
-  const facts = [
-    dayName(dateString),
-    isToday && 'today',
-    completed && 'completed',
-    day.journal && 'with journal',
-  ];
+  const facts = [dayName(date), isToday && 'today', completed && 'completed', day.journal && 'with journal'];
   return (
-    <Touchable
-      label={facts.filter(Boolean).join(', ')}
-      onPress={() => onOpenDay(dateString)}
-      style={styles.cell}
-    >
+    <Touchable label={facts.filter(Boolean).join(', ')} onPress={() => onOpenDay(date)} style={styles.cell}>
       {face}
     </Touchable>
   );
 }
 
 const useSheet = themedSheet((palette) => ({
-  // Seven full targets do not fit across the narrowest phones.
-  cell: { alignSelf: 'stretch', minWidth: 0, minHeight: TARGET, padding: 2 },
+  cell: { alignSelf: 'stretch', minHeight: TARGET, padding: 2 },
   face: {
     flexGrow: 1,
     alignItems: 'center',

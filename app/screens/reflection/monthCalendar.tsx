@@ -9,7 +9,7 @@ import { MonthGrid, useMonthFrame } from '../../components/monthGrid';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
-import { CalendarDay, type CalendarDays, CalendarDaysContext } from './calendarDay';
+import { CalendarDay, type CalendarDays } from './calendarDay';
 import { monthName } from './dateNames';
 
 export const monthOf = (date: string): string => date.slice(0, 'YYYY-MM'.length);
@@ -36,9 +36,9 @@ export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
           onPress={() => turn(1)}
         />
       </View>
-      <CalendarDaysContext value={days}>
-        <MonthGrid month={month} dayComponent={CalendarDay} />
-      </CalendarDaysContext>
+      <MonthGrid month={month}>
+        {(date, number) => <CalendarDay {...days} date={date} number={number} />}
+      </MonthGrid>
       <Text variant="meta" tone="hint" centered style={layout.gutter}>
         {days.days.length > 0
           ? 'Tap a marked day to read it again.'
