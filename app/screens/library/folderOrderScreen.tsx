@@ -4,6 +4,7 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { Button, IconButton } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
+import { useTextRoom } from '../../components/useTextRoom';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { type CountedFolder, orderFolders } from '../../db/folders';
 import { useFolders } from '../../store/library';
@@ -16,6 +17,9 @@ import type { ScreenProps } from '../common/routes';
 import { FolderLabel } from './folderLabel';
 
 const HOLD_MS = 150;
+
+/** With less room, the arrows would break a folder's name mid-word, so they go beneath. */
+const WIDTH_FOR_ARROWS_BESIDE = 340;
 
 /**
  * A drag starts later than a scroll, so a swipe still scrolls. `enabled` is the gesture handler around the scroll view,
@@ -33,6 +37,7 @@ interface RowProps {
 
 function MovableRow({ folder, order, lifted, onLift, onReorder }: RowProps): ReactElement {
   const styles = useSheet();
+  const stacked = useTextRoom() < WIDTH_FOR_ARROWS_BESIDE;
   const position = order.findIndex(({ id }) => id === folder.id);
 
   function moveTo(target: number): void {
@@ -49,7 +54,7 @@ function MovableRow({ folder, order, lifted, onLift, onReorder }: RowProps): Rea
         tabIndex={-1}
         delayLongPress={HOLD_MS}
         onLongPress={onLift}
-        style={styles.grip}
+        style={[styles.grip, stacked && styles.wholeLine]}
       >
         <Icon name="reorder-three" size="tab" tone="inactive" />
         <FolderLabel folder={folder} />
@@ -118,7 +123,9 @@ const useSheet = themedSheet((palette) => ({
   rows: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginVertical: SPACE.xs,
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.card,
@@ -133,4 +140,5 @@ const useSheet = themedSheet((palette) => ({
     padding: SPACE.md,
     userSelect: 'none',
   },
+  wholeLine: { minWidth: '100%', paddingBottom: 0 },
 }));

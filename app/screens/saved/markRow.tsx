@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatNoteDate } from '../../../core/library/noteDate';
 import { formatRef } from '../../../core/scripture/passageRef';
 import { IconButton } from '../../components/button';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useTextRoom } from '../../components/useTextRoom';
 import { RADIUS, SPACE, TARGET } from '../../constants/layout';
 import { HIGHLIGHTS } from '../../constants/reader';
 import { type Mark, markedAt, type MarkKind } from '../../db/bibleMarks';
@@ -32,8 +33,7 @@ interface Props {
 export function MarkRow({ mark, onEdit, onDelete }: Props): ReactElement {
   const styles = useSheet();
   const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
-  const beside = width / fontScale >= WIDTH_FOR_BUTTONS_BESIDE;
+  const beside = useTextRoom() >= WIDTH_FOR_BUTTONS_BESIDE;
   const { ref: passage } = mark;
   const quoted = usePassageText(passage).data;
   const highlight = mark.kind === 'highlight' ? HIGHLIGHTS[mark.color] : null;

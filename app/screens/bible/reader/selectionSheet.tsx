@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colorThroughout } from '../../../../core/scripture/highlights';
 import { formatRef, packRef, type PassageRef, refsOverlap } from '../../../../core/scripture/passageRef';
 import { sermonsTouching } from '../../../../core/scripture/sermonMentions';
@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../../../components/icon';
 import { LinkRow } from '../../../components/rows';
 import { Sheet } from '../../../components/sheet';
 import { Text } from '../../../components/text';
+import { useTextRoom } from '../../../components/useTextRoom';
 import { SPACE } from '../../../constants/layout';
 import type { Marginalia } from '../../../store/chapter';
 import { CaptionedButton } from '../captionedButton';
@@ -31,8 +32,7 @@ const NOTE_PREVIEW = /^(.{80}).+/u;
 const previewOf = (note: string): string => note.replace(/\s+/g, ' ').replace(NOTE_PREVIEW, '$1…');
 
 export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
+  const room = useTextRoom();
   const column = room < WIDTH_FOR_THREE_COLUMNS ? styles.half : room < WIDTH_FOR_ONE_ROW && styles.third;
   const { paint, copy, share, makeCard } = useVerseActions(passage, onDone);
   const [draft, setDraft] = useState<MarkDraft | null>(null);
