@@ -25,22 +25,3 @@ export function Icon({ name, size = 'row', tone = 'text' }: Props): ReactElement
     />
   );
 }
-
-const MATERIAL_NAMES: Record<string, IconName> = {
-  check: 'checkmark',
-  'clock-outline': 'time-outline',
-  'keyboard-outline': 'keypad-outline',
-};
-
-/** Draws the icons that Paper asks for by their Material names, so that one icon set ships. */
-export function paperIcon({
-  name,
-  size,
-  color,
-}: {
-  name: string;
-  size: number;
-  color?: string;
-}): ReactElement {
-  return <Ionicons name={MATERIAL_NAMES[name] ?? (name as IconName)} size={size} color={color} aria-hidden />;
-}

@@ -5,7 +5,6 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useIsPageCovered } from '../components/coveringSheets';
-import { paperIcon } from '../components/icon';
 import { NoticeBar } from '../screens/common/noticeBar';
 import type { Routes } from '../screens/common/routes';
 import { usePreference } from '../store/services';
@@ -13,8 +12,6 @@ import { layout } from '../styles';
 import { THEMES } from '../theme';
 import { RootStack } from './stack';
 import { useReminderOpening } from './useReminderOpening';
-
-const PAPER_SETTINGS = { icon: paperIcon };
 
 function BehindSheets({ children }: { children: ReactNode }): ReactElement {
   const covered = useIsPageCovered();
@@ -48,7 +45,7 @@ export function Shell(): ReactElement {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <BehindSheets>
           <RootStack />

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { insertCard, listCards } from '../../app/db/cards';
 import { reflectionDays } from '../../app/db/schema';
 import { fakeClock } from '../support/fakes/device';
@@ -63,13 +62,9 @@ test('a double tap on Good while the database is busy is one review, and can be 
   expect(await listCards(library.db, null)).toMatchObject([{ reviewCount: 0, lastResult: null }, {}]);
 });
 
-const resizeTo = (width) =>
-  act(async () => Dimensions.set({ window: { width, height: 800, scale: 2, fontScale: 1 } }));
-
 test('a refused reminder says why it cannot appear, and leads to the system’s settings', async () => {
   const { notifier, device } = await renderApp();
   notifier.willAllow = false;
-  await resizeTo(390);
   await press('Settings');
   await press('Daily reminder');
   expect(notifier.askPermission).not.toHaveBeenCalled();
@@ -84,10 +79,11 @@ test('a refused reminder says why it cannot appear, and leads to the system’s 
   expect(screen.queryByText(/Notifications are turned off/)).toBeNull();
   expect(notifier.scheduled).toEqual({ hour: 7, minute: 30 });
 
-  // A narrow phone has no room for the dial, so the time is typed.
-  await resizeTo(320);
   await press(/^Reminder time/);
-  fireEvent.changeText(screen.getByDisplayValue('07'), '21');
+  fireEvent.changeText(screen.getByLabelText('Hour'), '90');
+  await press('Set reminder');
+  expect(screen.getByText('Enter an hour of the day.')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Hour'), '21');
   await press('Set reminder');
   await waitFor(() => expect(notifier.scheduled).toEqual({ hour: 21, minute: 30 }));
 });

@@ -11,8 +11,10 @@ export const dayName = (date: string): string => format(parseISO(date), 'EEEE, M
 /** "January 2027", from YYYY-MM. */
 export const monthName = (month: string): string => format(parseISO(month), 'MMMM yyyy');
 
-/** With 12 or 24 hours as the device's locale has it, like the picker. */
+/** With 12 or 24 hours as the device's locale has it. */
 export const timeName = ({ hour, minute }: TimeOfDay): string =>
   new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' }).format(
     Date.UTC(2000, 0, 1, hour, minute),
   );
+
+export const usesTwelveHours = (): boolean => !timeName({ hour: 13, minute: 0 }).includes('13');

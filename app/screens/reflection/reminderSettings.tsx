@@ -7,7 +7,7 @@ import { Section } from '../../components/section';
 import { usePreference, useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
 import { timeName } from './dateNames';
-import { ReminderTimePicker } from './reminderTimePicker';
+import { ReminderTimeDialog } from './reminderTimeDialog';
 
 const SUGGESTED_TIME = { hour: 7, minute: 30 };
 
@@ -46,7 +46,7 @@ export function ReminderSettings(): ReactElement {
         </Banner>
       )}
       {picking && (
-        <ReminderTimePicker
+        <ReminderTimeDialog
           time={time ?? SUGGESTED_TIME}
           onPick={choose.run}
           onDismiss={() => setPicking(false)}

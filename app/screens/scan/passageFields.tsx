@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { bookName } from '../../../core/scripture/books';
 import type { PassageEntry } from '../../../core/scripture/passageEntry';
 import type { RefProblem } from '../../../core/scripture/passageRef';
-import { Field, FieldError } from '../../components/field';
+import { NumberFields } from '../../components/numberFields';
 import { LinkRow } from '../../components/rows';
 import { SPACE } from '../../constants/layout';
-import { layout } from '../../styles';
-import { usePalette } from '../../theme';
 import { BookPicker } from '../bible/bookPicker';
 
 interface Props {
@@ -16,17 +14,10 @@ interface Props {
   onChange: (entry: PassageEntry) => void;
 }
 
-const NUMBER_FIELDS = [
-  { name: 'chapter', label: 'Chapter' },
-  { name: 'verseStart', label: 'Verse' },
-  { name: 'verseEnd', label: 'To verse' },
-] as const;
-const NARROWEST_FIELD = 88;
+const NUMBERS = { chapter: 'Chapter', verseStart: 'Verse', verseEnd: 'To verse' };
 
 export function PassageFields({ entry, problem, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
-  const { danger } = usePalette();
-  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.fields}>
       <LinkRow
@@ -38,22 +29,7 @@ export function PassageFields({ entry, problem, onChange }: Props): ReactElement
           setPicking(true);
         }}
       />
-      <View style={layout.wrap}>
-        {NUMBER_FIELDS.map(({ name, label }) => (
-          <View key={name} style={[layout.fill, { minWidth: NARROWEST_FIELD * fontScale }]}>
-            <Field
-              label={label}
-              value={entry[name]}
-              inputMode="numeric"
-              maxLength={3}
-              selectTextOnFocus
-              {...(problem?.field === name && { outlineColor: danger, activeOutlineColor: danger })}
-              onChangeText={(typed) => onChange({ ...entry, [name]: typed })}
-            />
-          </View>
-        ))}
-      </View>
-      {problem && <FieldError message={problem.message} />}
+      <NumberFields labels={NUMBERS} digits={3} entry={entry} problem={problem} onChange={onChange} />
       <BookPicker
         visible={picking}
         selected={entry.book}
