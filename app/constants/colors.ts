@@ -18,6 +18,9 @@ export const LIGHT = {
   done: '#2E7D32',
   onDone: '#FFFFFF',
   flame: '#D9531E',
+  /** Dark in both themes: a white bar would light up a dim room. */
+  notice: '#292929',
+  onNotice: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
@@ -41,5 +44,7 @@ export const DARK: Palette = {
   done: '#6FBF73',
   onDone: '#151515',
   flame: '#FF6B35',
+  notice: '#454545',
+  onNotice: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

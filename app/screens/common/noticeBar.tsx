@@ -1,9 +1,10 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { Button } from '../../components/button';
 import { Text } from '../../components/text';
+import { useKeyboardHeight } from '../../components/useKeyboardHeight';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '../../constants/layout';
 import { useServices } from '../../store/services';
 import { useAction } from '../../store/useAction';
@@ -16,16 +17,6 @@ const LIFT = 84;
 const durationOf = (message: string, hasAction: boolean): number =>
   Math.max(hasAction ? 7000 : 3000, message.length * 70);
 
-function watchKeyboard(onChange: () => void): () => void {
-  const listeners = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => listeners.forEach((listener) => listener.remove());
-}
-
-const keyboardHeight = (): number => (Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0);
-
 export function NoticeBar(): ReactElement | null {
   const { notices } = useServices();
   const notice = useStore(notices.store, ({ current }) => current);
@@ -33,7 +24,7 @@ export function NoticeBar(): ReactElement | null {
     notices.dismiss();
     await notice?.action?.run();
   });
-  const bottom = LIFT + useSyncExternalStore(watchKeyboard, keyboardHeight);
+  const bottom = LIFT + useKeyboardHeight();
   if (!notice) return null;
 
   const { id, message, action } = notice;
@@ -47,11 +38,17 @@ export function NoticeBar(): ReactElement | null {
         style={styles.bar}
       >
         <View style={layout.row}>
-          <Text variant="secondary" tone="page" role="alert" style={layout.fill}>
+          <Text variant="secondary" tone="onNotice" role="alert" style={layout.fill}>
             {message}
           </Text>
           {action && (
-            <Button kind="text" tone="page" label={action.label} onPress={act.run} style={styles.action} />
+            <Button
+              kind="text"
+              tone="onNotice"
+              label={action.label}
+              onPress={act.run}
+              style={styles.action}
+            />
           )}
         </View>
       </Snackbar>

@@ -1,11 +1,12 @@
-import { memo, type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { formatAudioTime } from '../../../../core/audioTime';
 import { IconButton } from '../../../components/button';
 import { Icon } from '../../../components/icon';
 import { MenuSheet } from '../../../components/menuSheet';
 import { Text } from '../../../components/text';
 import { Touchable } from '../../../components/touchable';
+import { useKeyboardHeight } from '../../../components/useKeyboardHeight';
 import { SPACE } from '../../../constants/layout';
 import { addAudioMark } from '../../../db/audioMarks';
 import { useAudioMarks } from '../../../store/noteParts';
@@ -18,18 +19,6 @@ import { SeekBar } from './seekBar';
 const SKIP_SEC = 15;
 const SAME_MOMENT_SEC = 2;
 const SPEEDS = [0.75, 1, 1.25, 1.5, 1.75, 2];
-
-function useKeyboardIsOpen(): boolean {
-  const [open, setOpen] = useState(false);
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => setOpen(true)),
-      Keyboard.addListener('keyboardDidHide', () => setOpen(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return open;
-}
 
 function SpeedButton(): ReactElement {
   const styles = useSheet();
@@ -106,7 +95,7 @@ export const PlayerBar = memo(function PlayerBar({
   const styles = useSheet();
   const { playback } = useServices();
   const playing = useIsPlaying(noteId);
-  const typing = useKeyboardIsOpen();
+  const typing = useKeyboardHeight() > 0;
   return (
     <View style={[styles.bar, typing && styles.slim]}>
       {!typing && <SeekBar noteId={noteId} durationSec={durationSec} />}
