@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { PassageRef } from '../../../core/scripture/passageRef';
+import { FoldedText } from '../../components/foldedText';
 import { Text } from '../../components/text';
 import { usePassageText } from '../../store/bible';
 
 interface Props {
   passage: PassageRef;
+  /** Without it, a long passage is folded. */
   numberOfLines?: number;
 }
 
@@ -12,11 +14,12 @@ interface Props {
 export function PassageQuote({ passage, numberOfLines }: Props): ReactElement {
   const { data, isError } = usePassageText(passage);
   const remark = isError ? 'The Bible couldn’t be opened.' : data?.remark;
+  const Words = numberOfLines ? Text : FoldedText;
   return (
     <>
-      <Text variant="scripture" tone="scripture" numberOfLines={numberOfLines}>
+      <Words variant="scripture" tone="scripture" numberOfLines={numberOfLines}>
         {data?.text ?? ' '}
-      </Text>
+      </Words>
       {remark ? (
         <Text variant="meta" tone="hint">
           {remark}

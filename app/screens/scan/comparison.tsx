@@ -1,8 +1,8 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PassageRef } from '../../../core/scripture/passageRef';
-import { Button } from '../../components/button';
 import { Card } from '../../components/card';
+import { FoldedText } from '../../components/foldedText';
 import { Text } from '../../components/text';
 import { SPACE } from '../../constants/layout';
 import { usePassageText } from '../../store/bible';
@@ -15,9 +15,6 @@ interface Props {
 }
 
 const NARROWEST_SIDE = 136;
-const FOLDED_LINES = 8;
-/** Up to here a text is shown whole, with nothing to unfold. */
-const SHORT_TEXT = 200;
 
 function Side({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const { fontScale } = useWindowDimensions();
@@ -31,46 +28,33 @@ function Side({ title, children }: { title: string; children: ReactNode }): Reac
   );
 }
 
-function MatchedSide({ passage, lines }: { passage: PassageRef; lines?: number }): ReactElement {
+function MatchedSide({ passage }: { passage: PassageRef }): ReactElement {
   const translation = usePassageText(passage).data?.translation;
   return (
     <Side title={translation ? `Bible (${translation})` : 'Bible'}>
-      <PassageQuote passage={passage} numberOfLines={lines} />
+      <PassageQuote passage={passage} />
     </Side>
   );
 }
 
 /** The passage from the offline Bible, beside what was read from the photo. */
 export function Comparison({ passage, recognized = '' }: Props): ReactElement {
-  const [unfolded, setUnfolded] = useState(false);
-  const isLong =
-    recognized.length > SHORT_TEXT || (passage !== undefined && passage.verseEnd - passage.verseStart > 2);
-  const lines = isLong && !unfolded ? FOLDED_LINES : undefined;
   return (
-    <View>
-      <View style={styles.sides}>
-        {passage ? (
-          <MatchedSide passage={passage} lines={lines} />
-        ) : (
-          <Side title="Bible">
-            <Text variant="secondary" tone="hint">
-              Enter a book, chapter and verse to see the passage.
-            </Text>
-          </Side>
-        )}
-        {recognized ? (
-          <Side title="Recognized">
-            <Text numberOfLines={lines}>{recognized.replaceAll('\n', ' ')}</Text>
-          </Side>
-        ) : null}
-      </View>
-      {isLong && (
-        <Button
-          kind="text"
-          label={unfolded ? 'Show less' : 'Show all'}
-          onPress={() => setUnfolded(!unfolded)}
-        />
+    <View style={styles.sides}>
+      {passage ? (
+        <MatchedSide passage={passage} />
+      ) : (
+        <Side title="Bible">
+          <Text variant="secondary" tone="hint">
+            Enter a book, chapter and verse to see the passage.
+          </Text>
+        </Side>
       )}
+      {recognized ? (
+        <Side title="Recognized">
+          <FoldedText>{recognized.replaceAll('\n', ' ')}</FoldedText>
+        </Side>
+      ) : null}
     </View>
   );
 }
