@@ -1,5 +1,6 @@
+import { sum } from 'es-toolkit/math';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
@@ -7,7 +8,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -15,7 +16,14 @@ interface ChipProps {
   role?: 'button' | 'tab' | 'radio' | 'checkbox';
 }
 
-export function Chip({ label, onPress, icon, selected = false, role = 'button' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  selected = false,
+  role = 'button',
+  onLayout,
+}: ChipProps): ReactElement {
   const styles = useSheet();
   const ink = selected ? 'onAccent' : 'text';
   return (
@@ -25,6 +33,7 @@ export function Chip({ label, onPress, icon, selected = false, role = 'button' }
       aria-selected={role === 'tab' ? selected : undefined}
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>
@@ -45,8 +54,12 @@ interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
-function chipsFor<T>({ options, value, onChange }: ChoiceProps<T>, role: ChipProps['role']): ReactElement[] {
-  return options.map((option) => (
+interface ChipsProps<T> extends ChoiceProps<T>, Pick<ChipProps, 'role'> {
+  onWidth?: (position: number, width: number) => void;
+}
+
+function Chips<T>({ options, value, onChange, role, onWidth }: ChipsProps<T>): ReactElement[] {
+  return options.map((option, position) => (
     <Chip
       key={option.label}
       label={option.label}
@@ -54,6 +67,7 @@ function chipsFor<T>({ options, value, onChange }: ChoiceProps<T>, role: ChipPro
       role={role}
       selected={option.value === value}
       onPress={() => onChange(option.value)}
+      onLayout={onWidth && (({ nativeEvent }) => onWidth(position, nativeEvent.layout.width))}
     />
   ));
 }
@@ -62,7 +76,7 @@ function chipsFor<T>({ options, value, onChange }: ChoiceProps<T>, role: ChipPro
 export function ChipChoice<T>(props: ChoiceProps<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={props.label} style={useSheet().choice}>
-      {chipsFor(props, 'radio')}
+      <Chips {...props} role="radio" />
     </View>
   );
 }
@@ -72,28 +86,32 @@ export function ChipTabs<T>(props: ChoiceProps<T>): ReactElement {
   const styles = useSheet();
   const still = useReducedMotion();
   const line = useRef<ScrollView>(null);
-  const widths = useRef({ content: 0, shown: 0 });
+  const widths = useRef({ chips: [] as number[], shown: 0 });
   const position = props.options.findIndex(({ value }) => value === props.value);
-  const along = position / Math.max(1, props.options.length - 1);
 
-  // The line scrolls as far along as the chosen tab is, which keeps that tab in view.
   useEffect(() => {
-    const hidden = widths.current.content - widths.current.shown;
-    if (hidden > 0 && along >= 0) line.current?.scrollTo({ x: along * hidden, animated: !still });
-  }, [along, still]);
+    const { chips, shown } = widths.current;
+    const chosen = chips[position];
+    if (!chosen) return;
+    const middle = SPACE.gutter + sum(chips.slice(0, position)) + chosen / 2;
+    line.current?.scrollTo({ x: Math.max(0, middle - shown / 2), animated: !still });
+  }, [position, still]);
 
   return (
     <ScrollView
       ref={line}
       horizontal
       onLayout={({ nativeEvent }) => (widths.current.shown = nativeEvent.layout.width)}
-      onContentSizeChange={(width) => (widths.current.content = width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.tabs}
     >
       <View role="tablist" aria-label={props.label} style={[layout.row, layout.gutter]}>
-        {chipsFor(props, 'tab')}
+        <Chips
+          {...props}
+          role="tab"
+          onWidth={(chip, width) => (widths.current.chips[chip] = width + SPACE.sm)}
+        />
       </View>
     </ScrollView>
   );
