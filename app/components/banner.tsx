@@ -37,5 +37,5 @@ const useSheet = themedSheet((palette) => ({
   banner: { gap: SPACE.xs, padding: SPACE.md, borderRadius: RADIUS.card, backgroundColor: palette.card },
   problem: { backgroundColor: palette.accentWash },
   line: { flexDirection: 'row', gap: SPACE.sm },
-  actions: { justifyContent: 'flex-end' },
+  actions: { justifyContent: 'flex-end', rowGap: 0 },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../constants/layout';
@@ -27,6 +27,8 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const styles = useSheet();
   const { top, bottom } = useSafeAreaInsets();
+  const [contentHeight, setContentHeight] = useState(0);
+  const [shownHeight, setShownHeight] = useState(Infinity);
   if (!visible) return null;
   return (
     <Modal
@@ -45,6 +47,8 @@ export function Dialog({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            onLayout={({ nativeEvent }) => setShownHeight(nativeEvent.layout.height)}
             style={styles.scroller}
             contentContainerStyle={styles.content}
           >
@@ -53,7 +57,9 @@ export function Dialog({
             </Text>
             {children}
           </ScrollView>
-          <View style={[layout.wrap, styles.actions]}>{actions}</View>
+          <View style={[layout.wrap, styles.actions, contentHeight > shownHeight + 1 && styles.overMore]}>
+            {actions}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -106,5 +112,11 @@ const useSheet = themedSheet((palette) => ({
   },
   scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.sm },
-  actions: { justifyContent: 'flex-end', padding: SPACE.lg },
+  actions: {
+    justifyContent: 'flex-end',
+    padding: SPACE.lg,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  overMore: { borderTopColor: palette.line },
 }));

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
+import { usePalette } from '../theme';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -36,6 +37,8 @@ export function Field({ label, error, invalid, hint, accessory, style, ...rest }
           aria-label={label}
           error={invalid || Boolean(error)}
           maxFontSizeMultiplier={0}
+          // The accent is red, and would make a field in use look wrong.
+          activeOutlineColor={usePalette().text}
           outlineStyle={styles.outline}
           contentStyle={accessory && styles.beforeAccessory}
           style={[rest.multiline && styles.multiline, style]}

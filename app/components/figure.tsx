@@ -18,9 +18,7 @@ export function Figure({ icon, tone, value, label }: Props): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label}: ${shown}`} style={styles.figure}>
       <Icon name={icon} size="tile" tone={tone} />
-      <Text variant="figure" maxFontSizeMultiplier={1.3}>
-        {shown}
-      </Text>
+      <Text variant="figure">{shown}</Text>
       <Text tone="hint" centered>
         {label}
       </Text>

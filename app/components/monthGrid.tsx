@@ -7,6 +7,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { localDateOf } from '../../core/localDate';
 import { SPACE, TARGET } from '../constants/layout';
 import { layout } from '../styles';
+import { usePalette } from '../theme';
 import { Text } from './text';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
@@ -48,6 +49,7 @@ export const useMonthFrame = (): ViewStyle | null => (useWeekFits() ? styles.fra
 
 /** A month's days in weeks. Where seven full targets do not fit, they run five to a row, each under its weekday. */
 export function MonthGrid({ month, children }: Props): ReactElement {
+  const { line } = usePalette();
   const start = parseISO(month);
   return useWeekFits() ? (
     <DrawDay value={children}>
@@ -63,7 +65,7 @@ export function MonthGrid({ month, children }: Props): ReactElement {
   ) : (
     <View style={styles.run}>
       {eachDayOfInterval({ start, end: endOfMonth(start) }).map((day) => (
-        <View key={day.getDate()} style={styles.fifth}>
+        <View key={day.getDate()} style={[styles.tile, { borderTopColor: line }]}>
           <Weekday day={day.getDay()} />
           {children(localDateOf(day), day.getDate())}
         </View>
@@ -77,5 +79,5 @@ const styles = StyleSheet.create({
   weeks: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { flexDirection: 'row', paddingBottom: SPACE.xs },
   run: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: SPACE.sm },
-  fifth: { width: '20%' },
+  tile: { width: '20%', paddingVertical: SPACE.xs, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -12,7 +12,7 @@ interface Props<Name extends string, Entry> {
   onChange: (entry: Entry) => void;
 }
 
-const NARROWEST_FIELD = 88;
+const NARROWEST_FIELD = 62;
 
 /** Short numbers side by side. They are too narrow for an error each, so they share the line beneath. */
 export function NumberFields<Name extends string, Entry extends Record<Name, string>>({

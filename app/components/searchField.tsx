@@ -6,6 +6,9 @@ import { layout, themedSheet } from '../styles';
 import { usePalette } from '../theme';
 import { IconButton } from './button';
 import { Icon } from './icon';
+import { useTextRoom } from './useTextRoom';
+
+const WIDTH_FOR_LABEL = 300;
 
 interface Props {
   label: string;
@@ -21,7 +24,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={useTextRoom() < WIDTH_FOR_LABEL ? 'Search' : label}
         placeholderTextColor={usePalette().inactive}
         value={value}
         onChangeText={onChange}

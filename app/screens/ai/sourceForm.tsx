@@ -62,7 +62,7 @@ export function SourceForm({
       title={title}
       footer={<Button label={isSetUp ? 'Continue' : 'Save as a note'} onPress={save.run} busy={save.busy} />}
     >
-      <Text variant="serifTitle" role="heading" maxFontSizeMultiplier={1.3}>
+      <Text variant="serifTitle" role="heading">
         {prompt}
       </Text>
       {!isSetUp && <NoAiBanner />}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/button';
 import { Text } from '../../components/text';
@@ -27,10 +27,12 @@ export function Page({ title, actions, footer, scroll = true, children }: Props)
   const insets = useSafeAreaInsets();
   const router = useRouter();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const homeBar = isTab ? 0 : insets.bottom;
 
+  // The keyboard covers the home bar, so the room kept for that is taken back while it is open.
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[styles.column, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
+      <View style={[styles.column, { paddingTop: insets.top, paddingBottom: homeBar }]}>
         <RecordingBar />
         {title !== null && (
           <View style={[styles.header, isTab && styles.tabHeader]}>
@@ -40,7 +42,7 @@ export function Page({ title, actions, footer, scroll = true, children }: Props)
               role="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={1.5}
-              style={layout.fill}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -70,6 +72,7 @@ const useSheet = themedSheet((palette) => ({
     paddingLeft: SPACE.xs,
     paddingRight: SPACE.sm,
   },
+  title: { flex: 1, minWidth: 0 },
   tabHeader: { paddingLeft: SPACE.gutter },
   content: {
     flexGrow: 1,
@@ -78,5 +81,11 @@ const useSheet = themedSheet((palette) => ({
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.section,
   },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.line,
+  },
 }));

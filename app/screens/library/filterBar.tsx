@@ -8,7 +8,7 @@ import { NameFilterSheet, PeriodFilterSheet } from './filterSheets';
 
 const FILTERS = [
   { key: 'speaker', label: 'Speaker', icon: 'person-outline' },
-  { key: 'series', label: 'Series', icon: 'layers-outline' },
+  { key: 'series', label: 'Series', icon: 'library-outline' },
   { key: 'period', label: 'Date', icon: 'calendar-outline' },
 ] as const;
 

@@ -7,9 +7,7 @@ import { layout } from '../../styles';
 
 export const FolderLabel = ({ folder }: { folder: CountedFolder }): ReactElement => (
   <View style={layout.fill}>
-    <Text variant="label" numberOfLines={2}>
-      {folder.name}
-    </Text>
+    <Text variant="label">{folder.name}</Text>
     <Text variant="meta" tone="accent">
       {plural(folder.noteCount, 'note')}
     </Text>

@@ -45,7 +45,7 @@ export function FolderMenu({ folder: { id, name, noteCount }, onDeleted, onDismi
         title={`Delete the folder “${name}”?`}
         message={
           noteCount > 0
-            ? `Its ${plural(noteCount, 'note')} will stay in your library, in no folder.`
+            ? `The ${plural(noteCount, 'note')} in it will stay in your library, in no folder.`
             : 'It holds no notes.'
         }
         confirmLabel="Delete"

@@ -19,7 +19,7 @@ import { FolderLabel } from './folderLabel';
 const HOLD_MS = 150;
 
 /** With less room, the arrows would break a folder's name mid-word, so they go beneath. */
-const WIDTH_FOR_ARROWS_BESIDE = 340;
+const WIDTH_FOR_ARROWS_BESIDE = 300;
 
 /**
  * A drag starts later than a scroll, so a swipe still scrolls. `enabled` is the gesture handler around the scroll view,
@@ -96,7 +96,7 @@ export function FolderOrderScreen({ navigation }: ScreenProps<'FolderOrder'>): R
   );
   return (
     <Page title="Reorder folders" footer={footer} scroll={false}>
-      <Text variant="secondary" tone="hint" style={layout.gutter}>
+      <Text variant="secondary" tone="hint" style={styles.padded}>
         Hold a folder and drag it, or use the arrows.
       </Text>
       <Loaded query={folders}>
@@ -111,7 +111,7 @@ export function FolderOrderScreen({ navigation }: ScreenProps<'FolderOrder'>): R
             onDragEnd={({ data }) => setDraft(data)}
             {...DRAG_GESTURE}
             containerStyle={layout.fill}
-            contentContainerStyle={styles.rows}
+            contentContainerStyle={styles.padded}
           />
         )}
       </Loaded>
@@ -120,7 +120,7 @@ export function FolderOrderScreen({ navigation }: ScreenProps<'FolderOrder'>): R
 }
 
 const useSheet = themedSheet((palette) => ({
-  rows: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
+  padded: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

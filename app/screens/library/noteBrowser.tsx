@@ -75,7 +75,7 @@ export function NoteBrowser({ title, folderId, menuButton, empty, children }: Pr
     <EmptyState
       icon="search-outline"
       title="No notes match"
-      hint="Try fewer words, or a reference such as Romans 8."
+      hint={text ? 'Try fewer words, or a reference such as Romans 8.' : 'Try fewer filters.'}
     >
       <Button kind="outlined" label="Show all notes" onPress={() => narrow(NOT_NARROWED)} />
     </EmptyState>

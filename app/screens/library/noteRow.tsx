@@ -47,7 +47,7 @@ export function NoteCard({ note, onMenu, checked, detail, children, ...presses }
         aria-checked={checked}
         style={styles.body}
       >
-        <Text variant="serifLabel" numberOfLines={2}>
+        <Text variant="serifLabel" numberOfLines={3}>
           {note.title}
         </Text>
         <Text variant="meta" tone="hint" numberOfLines={2}>

@@ -8,6 +8,7 @@ import { Section } from '../../components/section';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
+import { useTextRoom } from '../../components/useTextRoom';
 import { SPACE } from '../../constants/layout';
 import { layout } from '../../styles';
 import { Loaded } from '../common/loaded';
@@ -23,8 +24,11 @@ const FORMATS: Record<ShareFormat, { label: string; action: string; hint: string
   anki: { label: 'Anki', action: 'Export for Anki', hint: 'The flashcards, as a file for Import in Anki.' },
 };
 
+const WIDTH_FOR_TWO_COLUMNS = 260;
+
 function Choices({ whole, choices }: { whole: NoteDocument; choices: ShareChoices }): ReactElement {
   const { format, setFormat, isChosen, toggle } = choices;
+  const width = useTextRoom() < WIDTH_FOR_TWO_COLUMNS ? '100%' : '50%';
   const parts = whole.sections.map(({ part }) => part);
   const formats = (Object.keys(FORMATS) as ShareFormat[])
     .filter((value) => value !== 'anki' || parts.includes('cards'))
@@ -51,7 +55,7 @@ function Choices({ whole, choices }: { whole: NoteDocument; choices: ShareChoice
                 label={SHARE_PARTS[part]}
                 aria-checked={isChosen(part)}
                 onPress={() => toggle(part)}
-                style={[layout.row, styles.part]}
+                style={[layout.row, styles.part, { width }]}
               >
                 <Icon
                   name={isChosen(part) ? 'checkbox' : 'square-outline'}
@@ -109,5 +113,5 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
 
 const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', marginVertical: -SPACE.sm },
-  part: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACE.xs },
+  part: { paddingRight: SPACE.xs },
 });

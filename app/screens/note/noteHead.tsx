@@ -37,11 +37,7 @@ function Title({ note: { id, title } }: { note: Note }): ReactElement {
   return (
     <View style={styles.title}>
       <Pressable accessible={false} tabIndex={-1} onPress={() => setEditing(true)} style={layout.fill}>
-        <Text
-          variant={title.length > LARGE_TITLE_LENGTH ? 'serifTitle' : 'serifHeading'}
-          role="heading"
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant={title.length > LARGE_TITLE_LENGTH ? 'serifTitle' : 'serifHeading'} role="heading">
           {title}
         </Text>
       </Pressable>
@@ -76,11 +72,7 @@ interface DetailProps {
 
 function Detail({ icon, name, value, invitation, onPress }: DetailProps): ReactElement {
   return (
-    <Touchable
-      label={value ? `${name}: ${value}` : invitation}
-      onPress={onPress}
-      style={[styles.detail, value ? layout.shrink : styles.invitation]}
-    >
+    <Touchable label={value ? `${name}: ${value}` : invitation} onPress={onPress} style={styles.detail}>
       <Icon name={icon} size="inline" tone={value ? 'accent' : 'hint'} />
       <Text variant={value ? 'smallLabel' : 'secondary'} tone={value ? 'text' : 'hint'} style={layout.shrink}>
         {value || invitation}
@@ -133,8 +125,13 @@ const styles = StyleSheet.create({
   head: { paddingTop: SPACE.xs, marginBottom: -SPACE.sm },
   title: { flexDirection: 'row', alignItems: 'flex-start' },
   pencil: { marginVertical: -SPACE.xs, marginRight: -SPACE.md },
-  details: { flexDirection: 'row', columnGap: SPACE.lg },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, marginTop: SPACE.xs },
-  detail: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.sm },
-  invitation: { maxWidth: '47%' },
+  detail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
+  },
 });

@@ -54,7 +54,7 @@ function OpenNote(screen: ScreenProps<'Note'>): ReactElement {
   const extraItems: MenuItem[] = [
     {
       label: 'Add flashcard',
-      icon: 'albums-outline',
+      icon: 'layers-outline',
       onPress: () => navigation.navigate('CardEditor', { noteId }),
     },
   ];

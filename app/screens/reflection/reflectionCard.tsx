@@ -65,8 +65,8 @@ export function ReflectionCard(): ReactElement {
 
   return (
     <View>
-      <View style={layout.row}>
-        <Text variant="smallLabel" tone="hint" role="heading" style={layout.fill}>
+      <View style={[layout.wrap, styles.caption]}>
+        <Text variant="smallLabel" tone="hint" role="heading" style={layout.lead}>
           Today’s reflection
         </Text>
         <Touchable label={streakLabel} onPress={() => router.navigate('Streak')} style={styles.streak}>
@@ -84,7 +84,8 @@ export function ReflectionCard(): ReactElement {
 }
 
 const useSheet = themedSheet((palette) => ({
-  streak: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '50%' },
+  streak: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  caption: { rowGap: 0 },
   card: {
     minHeight: CARD_HEIGHT,
     gap: SPACE.md,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AI_DISCLAIMER } from '../../../core/jobs/result';
 import { IconButton } from '../../components/button';
 import { StepBar } from '../../components/stepBar';
@@ -53,7 +54,11 @@ export function RoundPage({ round, onNextRound }: Props): ReactElement {
     >
       <StepBar label="Cards answered" steps={segments} reached={(answers.length / total) * segments} />
       <FlipCard card={card} revealed={revealed} onReveal={() => round.reveal(card.id)} />
-      {revealed && <CardSource card={card} />}
+      {revealed && (
+        <View style={styles.source}>
+          <CardSource card={card} />
+        </View>
+      )}
       {card.generated && (
         <Text variant="meta" tone="hint" centered>
           {AI_DISCLAIMER}
@@ -62,3 +67,5 @@ export function RoundPage({ round, onNextRound }: Props): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ source: { alignSelf: 'center', maxWidth: '100%' } });

@@ -14,7 +14,7 @@ interface Props {
   onChange: (entry: PassageEntry) => void;
 }
 
-const NUMBERS = { chapter: 'Chapter', verseStart: 'Verse', verseEnd: 'To verse' };
+const NUMBERS = { chapter: 'Chapter', verseStart: 'Verse', verseEnd: 'To' };
 
 export function PassageFields({ entry, problem, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);

@@ -32,7 +32,7 @@ function Finding({ scan, passage }: { scan: Scan; passage?: PassageRef }): React
   return (
     <>
       <View>
-        <Text variant="serifTitle" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="serifTitle" role="heading">
           {formatRef(passage ?? detected)}
         </Text>
         <Text variant="meta" tone="hint">

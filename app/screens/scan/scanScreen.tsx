@@ -41,7 +41,7 @@ export function ScanScreen(): ReactElement {
   }
   return (
     <Page title="Scan">
-      <Text variant="heading" role="heading" maxFontSizeMultiplier={1.5}>
+      <Text variant="heading" role="heading">
         Find a printed passage
       </Text>
       {failure ? (

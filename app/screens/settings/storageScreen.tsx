@@ -35,9 +35,7 @@ function Totals({ audio, photoBytes, databaseBytes }: StorageUse): ReactElement 
       </Card>
       <Section title="Remove audio, keep the note">
         <Text tone="hint">
-          {audio.length > 0
-            ? 'Audio takes the most room. The largest is first.'
-            : 'Recordings and imported audio will be listed here.'}
+          {audio.length > 0 ? 'The largest is first.' : 'Recordings and imported audio will be listed here.'}
         </Text>
       </Section>
     </View>

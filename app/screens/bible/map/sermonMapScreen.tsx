@@ -38,7 +38,7 @@ function SermonMap({ counts }: { counts: Partial<Record<BookCode, number>> }): R
         <Text variant="secondary" tone="hint">
           {captionFor(visited.filter((book) => notesIn(book) === most))}
         </Text>
-        <Bookshelf weightOf={weightOf} />
+        {visited.length > 0 && <Bookshelf weightOf={weightOf} />}
       </Card>
       {DIVISIONS.map(({ name, books }) => (
         <Section key={name} title={name}>

@@ -26,10 +26,10 @@ export function ChapterHeading({ book, chapter, mentions }: Props): ReactElement
   return (
     <View style={styles.heading}>
       <View accessible role="heading" aria-label={title}>
-        <Text variant="serifHeading" tone="scripture" centered maxFontSizeMultiplier={1.2}>
+        <Text variant="serifHeading" tone="scripture" centered>
           {citedName(book)}
         </Text>
-        <Text variant="serifFigure" tone="scripture" centered maxFontSizeMultiplier={1.3}>
+        <Text variant="serifFigure" tone="scripture" centered>
           {chapter}
         </Text>
       </View>

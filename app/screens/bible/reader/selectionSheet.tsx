@@ -46,7 +46,7 @@ export function SelectionSheet({ passage, marginalia, onHeight, onDone }: Props)
       caption: saved ? 'Edit label' : 'Save passage',
       onPress: () => setDraft({ kind: 'passage', ref: passage, ...saved }),
     },
-    { icon: 'albums-outline', caption: 'Make flashcard', onPress: makeCard },
+    { icon: 'layers-outline', caption: 'Make flashcard', onPress: makeCard },
     { icon: 'copy-outline', caption: 'Copy', onPress: copy },
     { icon: 'share-outline', caption: 'Share', onPress: share },
     { icon: 'swap-horizontal-outline', caption: 'Compare', onPress: () => setComparing(true) },
