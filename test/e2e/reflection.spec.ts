@@ -66,6 +66,9 @@ test('check 11: with days 1, 2 and 4 completed, the streak on day 4 is 1', async
   const secondDay = button(page, 'Wednesday, June 2, completed, with journal');
   await expect(secondDay).toBeVisible();
   await expectAccessible(page);
+  await page.setViewportSize({ width: 320, height: 693 });
+  await expect(shown(page, /^Wed$/)).toHaveCount(5);
+  await expectAccessible(page);
   await secondDay.click();
   await expect(page.getByRole('heading', { name: 'Psalm 8:3–6' })).toBeVisible();
   await expect(field(page, 'Journal (optional)')).toHaveValue('Tiny and treasured');

@@ -59,10 +59,17 @@ test('changing phones: back up, delete all local data, restore', async ({ page }
   await expectAccessible(page);
 });
 
-test('Settings keeps the theme, and says what leaves the phone and who wrote the plan', async ({ page }) => {
+test('Settings sets the reminder, keeps the theme, and says what leaves the phone and who wrote the plan', async ({
+  page,
+}) => {
   await openApp(page);
   await button(page, 'Settings').click();
   await expectAccessible(page);
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await page.getByRole('radio', { name: 'PM' }).click();
+  await expectAccessible(page);
+  await button(page, 'Set reminder').click();
+  await expect(button(page, /^Reminder time, 7:30\sPM$/)).toBeVisible();
   for (const [name, words] of [
     ['Privacy', 'ML Kit itself sends'],
     ['About', 'model-written'],

@@ -37,8 +37,22 @@ export async function openApp(page) {
   await expect(page.locator('html[data-bundled-loaded]')).toBeAttached();
 }
 
-/** No WCAG AA violation on the screen as it stands, in either theme. */
+const CONTROLS =
+  'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider]';
+
+const smallTargets = (page) =>
+  page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 48)
+        .map(({ ariaLabel }) => ariaLabel),
+    );
+
+/** Every target is 48 points, and there is no WCAG AA violation on the screen as it stands, in either theme. */
 export async function expectAccessible(page) {
+  await expect.poll(() => smallTargets(page)).toEqual([]);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await expect(async () => {
