@@ -1,8 +1,9 @@
 import { BOOKS_BY_NAME } from './bookNames';
 import { readCorrection } from './corrections';
 import type { Cursor } from './cursor';
-import { isOfAnotherWork, isSignpost } from './lookAlikes';
+import { isSignpost } from './lookAlikes';
 import type { Citation, Mention } from './mention';
+import { isOfAnotherWork, staysInWork } from './otherWorks';
 import { readSpoken } from './spoken';
 import { BOOK_KINDS, ROMAN_PREFIXES } from './spokenBooks';
 import { FIRST, LAST, TOP } from './spokenVerses';
@@ -13,8 +14,6 @@ import { CHAPTER, VERSE } from './vocabulary';
 
 const NAMES = [...BOOKS_BY_NAME.keys()].flatMap((name) => [name, `${name}'s`]);
 const OPENERS = new Set([...NAMES, ...BOOK_KINDS, ...CHAPTER, ...VERSE, ...FIRST, ...LAST, ...TOP]);
-/** In tokens: how long a hymn or another book stays the subject. */
-const SAME_WORK = 40;
 /** In tokens: "Ephesians, and we're in the second chapter". */
 const SAME_BREATH = 10;
 
@@ -48,7 +47,7 @@ export function findMentions(cursor: Cursor): Mention[] {
   const mentions: Mention[] = [];
   let since = 0;
   let inPsalm = false;
-  let otherWorkAt = -Infinity;
+  let otherWork: Mention | undefined;
 
   for (let from = 0; from < cursor.tokens.length; from++) {
     if (!mayStartCitation(cursor.tokens, from)) continue;
@@ -63,9 +62,9 @@ export function findMentions(cursor: Cursor): Mention[] {
     from = mention.to - 1;
     if (isSignpost(cursor, mention)) continue;
 
-    const staysInOtherWork = otherWorkAt > since && mention.from - otherWorkAt <= SAME_WORK;
+    const staysInOtherWork = otherWork && otherWork.to > since && staysInWork(mention, otherWork);
     if (!mention.book && (staysInOtherWork || isOfAnotherWork(cursor, mention, since, inPsalm))) {
-      otherWorkAt = mention.to;
+      otherWork = mention;
     } else if (mention.book || !isVague(cursor, mention, mentions.at(-1))) {
       mentions.push(mention);
       if (mention.spans.length > 0 || mention.book?.certain) since = mention.to;

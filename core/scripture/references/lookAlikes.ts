@@ -33,51 +33,6 @@ export function countsSomething(cursor: Cursor): boolean {
   );
 }
 
-const MOST_HYMN_VERSES = 7;
-const SINGING = words('sing singing sang sung hymn hymns hymnal carol');
-const SONG_PARTS = words('song chorus refrain stanza lyric lyrics');
-const OTHER_WORKS = words('novel confession catechism institutes textbook biography memoir manual handbook');
-const OWNERS = words('his her my a');
-const BEFORE_TITLE = words('the this that our my your his her their a same very old great');
-const SCRIPTURE_PARTS = words(
-  `text passage reading chapter psalm letter epistle gospel book scripture section story today's paul's it course`,
-);
-
-/** "Verse 2 of Amazing Grace", "chapter 3 of my life". The cursor stands at the mention's end. */
-const belongsElsewhere = (cursor: Cursor): boolean =>
-  cursor.is('of') &&
-  (cursor.is(BEFORE_TITLE, 1) || cursor.isCapitalized(1)) &&
-  (!cursor.sees(SCRIPTURE_PARTS, 1, 5) || (cursor.is(OWNERS, 1) && cursor.is('book', 2)));
-
-/**
- * Whether a chapter or verse named with no book is a hymn's or another work's.
- * The cursor stands at the mention's end, and `since` is where Scripture was last named.
- */
-export function isOfAnotherWork(
-  cursor: Cursor,
-  { from, spans }: Mention,
-  since: number,
-  inPsalm: boolean,
-): boolean {
-  if (belongsElsewhere(cursor)) return true;
-  const start = from - cursor.at;
-  const back = (reach: number): number => Math.max(start - reach, since - cursor.at);
-
-  if (spans[0]?.chapter === undefined) {
-    const fitsHymn = spans.every(({ verse = 0, endVerse = verse }) => endVerse <= MOST_HYMN_VERSES);
-    // A psalm just named is itself a song, with stanzas and perhaps a refrain.
-    const isSong =
-      !(inPsalm && from - since < 60) &&
-      (cursor.sees(SONG_PARTS, back(10), start) || cursor.sees(SONG_PARTS, 0, 8));
-    return fitsHymn && (isSong || cursor.sees(SINGING, back(10), start));
-  }
-  for (let offset = back(14); offset < start; offset++) {
-    if (cursor.is(OTHER_WORKS, offset) || (cursor.is(OWNERS, offset) && cursor.is('book', offset + 1)))
-      return true;
-  }
-  return false;
-}
-
 const CLOSELY = words('right just comes');
 const BESIDE = words('before after past');
 

@@ -5,6 +5,7 @@ import { distance } from 'fastest-levenshtein';
 import type { BookCode } from '../books';
 import { BOOKS_BY_NAME } from './bookNames';
 import { words } from './cursor';
+import { OTHER_SCRIPTURES } from './otherWorks';
 
 /** Words that sound like a book and often stand before "chapter" in their own right. */
 const NEVER_MISHEARD = words(`
@@ -22,7 +23,8 @@ const knownNames = once(() =>
 
 /** The books that a recognizer may have written as this word: "Philippines", "Collisions", "Habakuk". */
 export function booksSoundingLike(word: string): BookCode[] | undefined {
-  if (word.length < 3 || word.length > 16 || NEVER_MISHEARD.has(word)) return undefined;
+  if (word.length < 3 || word.length > 16 || NEVER_MISHEARD.has(word) || OTHER_SCRIPTURES.has(word))
+    return undefined;
   const heard = soundsOf(word);
   const close = knownNames().filter(({ name, sounds }) => {
     if (sounds[0] === heard[0]) return distance(word, name) <= name.length * 0.75;

@@ -79,6 +79,36 @@ test('the verses of a hymn and the chapters of another book are not Scripture', 
   ).toEqual(['Romans 5:1']);
 });
 
+test.each([
+  'In Mere Christianity, chapter 8, Lewis calls it the great sin.',
+  'You may know Pilgrim’s Progress chapter 3.',
+  '\nThe Cost of Discipleship (ch. 4)',
+  'In Knowing God, Packer gets to this in chapter 3.',
+  'Try chapter 2 in Life Together.',
+  'Do chapter 6 in the workbook.',
+  'The Westminster Confession, chapter 5, agrees.',
+  'It echoes Second Maccabees chapter 7, verse 9.',
+  'Compare Sirach 5, verse 11.',
+  'So says Ecclesiasticus chapter 3.',
+  'It comes from 1 Enoch 1, verse 9.',
+  'We close with Be Thou My Vision, verses 1, 2 and 4.',
+  'The firm filed for chapter 11.',
+])('%j is not in the open book', (remark) => {
+  expect(heardIn('Romans 7, verse 1.', remark)).toEqual(['Romans 7:1']);
+});
+
+test.each([
+  ['Remember Cornelius, chapter 10.', 'Acts 10'],
+  ['Then comes the Jerusalem Council, chapter 15.', 'Acts 15'],
+  ['We lived in New York. Now chapter 5.', 'Acts 5'],
+  ['And That Is What Happens When People Pray Together Chapter 4', 'Acts 4'],
+  ['In your Pew Bible, chapter 9.', 'Acts 9'],
+  ['\nLame Man Healed (vv. 2-7)', 'Acts 3:2–7'],
+  ['Mere Christianity, chapter 8, says so. Now look at verse 12.', 'Acts 3:12'],
+])('%j is in the open book, despite its capitals', (remark, expected) => {
+  expect(heardIn('Acts 3, verse 1.', remark)).toEqual(['Acts 3:1', expected]);
+});
+
 test('a number that listeners are pointed to is a verse, unless it counts something', () => {
   expect(
     heardIn('Luke 15, verse 11.', 'Look at 17.', 'We will look at 3 replies.', 'Skip down to 28 and 29.'),
