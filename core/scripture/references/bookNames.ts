@@ -21,6 +21,9 @@ export const PERSONAL_NAMES = words(`
   joshua ruth samuel ezra nehemiah esther job isaiah jeremiah ezekiel daniel hosea joel amos obadiah jonah micah
   zechariah malachi matthew mark luke john timothy titus philemon james peter jude`);
 
+/** People's names and office shorthand, which need a verse or the company of a reference. */
+export const SHORTHAND = words('dan matt phil josh jon zach zech rev ex gal col num');
+
 /** Narrows a name's books by the number said before it. With none, "John" is the gospel. */
 export function booksNumbered(books: BookCode[], number: number | undefined): BookCode[] {
   if (number !== undefined) return books.filter((book) => book.startsWith(String(number)));

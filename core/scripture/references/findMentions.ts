@@ -1,7 +1,7 @@
 import { BOOKS_BY_NAME } from './bookNames';
 import { readCorrection } from './corrections';
 import type { Cursor } from './cursor';
-import { isSignpost } from './lookAlikes';
+import { isSignpost, namesSomeoneMet, numbersOutline } from './lookAlikes';
 import type { Citation, Mention } from './mention';
 import { isOfAnotherWork, staysInWork } from './otherWorks';
 import { readSpoken } from './spoken';
@@ -52,6 +52,7 @@ export function findMentions(cursor: Cursor): Mention[] {
   for (let from = 0; from < cursor.tokens.length; from++) {
     if (!mayStartCitation(cursor.tokens, from)) continue;
     cursor.at = from;
+    if (namesSomeoneMet(cursor) || numbersOutline(cursor)) continue;
     let mention: Mention | undefined;
     let citation = readCitation(cursor) ?? cursor.attempt(() => readUnlabeled(cursor, mentions.at(-1)));
     while (citation) {

@@ -1,23 +1,38 @@
+import { PERSONAL_NAMES, SHORTHAND } from './bookNames';
 import { type Cursor, words } from './cursor';
 import type { Mention } from './mention';
 import { AND, THROUGH } from './vocabulary';
 
 const UNITS = words(`
   times years year months weeks week days hours minutes seconds nights centuries decades generations more
-  am pm o'clock percent % / dollars bucks cents pounds miles feet inches degrees hundred thousand million billion`);
+  am pm o'clock percent % dollars bucks cents pounds miles feet inches degrees hundred thousand million billion`);
 const HALF_DAYS = words('am pm a p');
 const THINGS = words(`
   things ways points reasons questions words lessons steps parts truths examples stories parables books letters pages
+  keys principles kinds types applications observations
   people men women kids children sons daughters brothers sisters boys girls guys friends students others
   disciples apostles tribes lepers loaves baskets coins sheep boxes copies items
   soldiers spies servants virgins bridesmaids angels visitors prophets fish different separate`);
+const POINTED = words('to out us back forward');
 /** Any number may be followed by these, but "one" then names no chapter or verse. */
 const AFTER_PRONOUN_ONE = words(`
   of day time thing night morning evening person man woman another by at who that which last final
   commentator writer author can could might would`);
 
+/** The 4 of "6:1-4". Whether a range counts something is settled at its first number. */
+const endsRange = (cursor: Cursor): boolean =>
+  cursor.is('-', -1) && cursor.isJoined() && cursor.isJoined(-1) && cursor.peek(-2).number !== undefined;
+
+/** Nothing is counted in "in Acts 2 people shared all they had", or in a line that begins "Eph 6 children obey". */
+const followsLeadingName = (cursor: Cursor): boolean =>
+  cursor.is('in', -2) ||
+  (/^[a-z]/.test(cursor.peek(-1).word) &&
+    !cursor.peek().spelled &&
+    cursor.startsLine(cursor.peek(-2).number && !cursor.startsLine(-1) ? -2 : -1));
+
 /** Whether the number at the cursor counts or times something: "three things", "3 or 4 days", "10 a.m." */
 export function countsSomething(cursor: Cursor): boolean {
+  if (endsRange(cursor)) return false;
   const isPair =
     (cursor.is('or', 1) || cursor.is(THROUGH, 1) || (cursor.is(':', 1) && cursor.is(HALF_DAYS, 3))) &&
     cursor.peek(2).number !== undefined;
@@ -25,13 +40,41 @@ export function countsSomething(cursor: Cursor): boolean {
   if (cursor.startsLine(next)) return false;
   return (
     cursor.is(UNITS, next) ||
-    // Nothing is counted in "in Acts 2 people shared all they had".
-    (cursor.is(THINGS, next) && !cursor.is('in', -2)) ||
+    (cursor.is(THINGS, next) &&
+      !followsLeadingName(cursor) &&
+      !(cursor.is('points', next) && cursor.is(POINTED, next + 1))) ||
+    (cursor.is('/', next) && cursor.isJoined(next) && cursor.peek(next + 1).number !== undefined) ||
     (cursor.is('.', next + 1) && cursor.is('m', next + 2)) ||
     (cursor.is(AND, 1) && cursor.is('half', 3)) ||
     (cursor.is('one') && cursor.is(AFTER_PRONOUN_ONE, 1))
   );
 }
+
+const HONORIFICS = words('pastor deacon elder uncle aunt mr mrs dr');
+const APPOINTMENTS = words('call meet phone email ring');
+const OCCASIONS = words('coffee breakfast lunch dinner meeting');
+const WITH = words('with w');
+const QUARTER_HOURS = words('00 15 30 45');
+
+/** Whether the name at the cursor is someone to be met, so that a time follows: "coffee with Dan 10:15". */
+export function namesSomeoneMet(cursor: Cursor): boolean {
+  if (!cursor.is(PERSONAL_NAMES) && !cursor.is(SHORTHAND)) return false;
+  if (cursor.startsLine()) return false;
+  const isCalled = cursor.is(APPOINTMENTS, -1) && cursor.is(SHORTHAND);
+  if (!cursor.is(':', 2)) return isCalled;
+
+  const isTime = (cursor.peek(1).number ?? Infinity) <= 12 && cursor.is(QUARTER_HOURS, 3);
+  const before = cursor.is('/', -1) ? -2 : -1;
+  const isCompany = cursor.is(WITH, before) && cursor.is(OCCASIONS, before - 1);
+  return isTime && (isCalled || isCompany || cursor.is(HONORIFICS, -1));
+}
+
+const OUTLINE_PARTS = words('point step part week day lesson session');
+const JOHN = words('john jn');
+
+/** The 1 of "Week 1 John 1:1-18", which makes no letter of the gospel. */
+export const numbersOutline = (cursor: Cursor): boolean =>
+  cursor.is(JOHN, 1) && cursor.is(OUTLINE_PARTS, -1) && cursor.startsLine(-1);
 
 const CLOSELY = words('right just comes');
 const BESIDE = words('before after past');

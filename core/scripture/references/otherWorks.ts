@@ -7,7 +7,7 @@ import { OF } from './vocabulary';
 export const OTHER_SCRIPTURES = words(`
   maccabees sirach ecclesiasticus tobit judith esdras jubilees didache talmud mishnah quran qur'an koran surah
   nephi mosiah alma moroni gita`);
-/** These are people and words in the Bible too, so they name a work only with nothing before its numbers. */
+/** These are people and words in the Bible too, so they name a work only beside its numbers. */
 const ALSO_IN_BIBLE = words('enoch baruch wisdom clement');
 
 const MOST_HYMN_VERSES = 7;
@@ -56,7 +56,8 @@ function isNamedBefore(cursor: Cursor, mention: Mention): boolean {
   const before = cursor.is(AFTER_TITLE, start - 1) ? start - 2 : start - 1;
   const name = cursor.peek(before).number ? before - 1 : before;
   if (cursor.is(OTHER_SCRIPTURES, name)) return true;
-  const isCited = hasChapter(mention) ? name === start - 1 : name < before;
+  const { number, ordinal } = cursor.peek(name - 1);
+  const isCited = number ?? ordinal ?? (hasChapter(mention) ? name === start - 1 : name < before);
   if (isCited && cursor.is(ALSO_IN_BIBLE, name) && cursor.isCapitalized(name)) return true;
 
   // An outline's heading is a title too, but its verses run unbroken: "The Lost Sheep, verses 1 to 7".

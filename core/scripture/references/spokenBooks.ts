@@ -11,6 +11,8 @@ export const BOOK_KINDS = words('book gospel letter epistle prophecy');
 export const LEAD_INS = words('in into to from of at read reading see open study');
 
 const WITHIN_TITLE = words('of to according the st saint paul apostle prophet');
+/** "Open up to Jonah" names a book, and not the man. */
+const OPENING = words('turn open flip bible bibles');
 const SONG_ENDINGS = words('solomon songs');
 
 function bookNumberAt(cursor: Cursor): number | undefined {
@@ -70,6 +72,7 @@ export function readBook(cursor: Cursor): NamedBook | undefined {
   // Nobody is called Acts or Numbers, so there a capital inside a sentence is enough.
   const isTitle = cursor.isCapitalized() && !cursor.is('.', -1) && !cursor.startsLine();
   const isPossessive = !cursor.is(name);
+  titled ||= !isPossessive && cursor.is('to', -1) && cursor.sees(OPENING, -4, -1);
   cursor.at++;
 
   if (books[0] === 'SNG' && !cursor.take('of', SONG_ENDINGS)) return undefined;

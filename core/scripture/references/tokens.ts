@@ -42,7 +42,13 @@ const SPELLED = new RegExp(
 const TOKEN =
   /[a-z\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?|\d{1,3}(?:,\d{3})+(?!\d)|(?![12]th)\d+(?:st|nd|rd|th)\b|\d+|[.,;:!?&()%$/-]/g;
 
-const HESITATION = /,? (?:uh|um|uhm|erm)\b,?|, (?:you know|let's (?:say|see)),/g;
+const HESITATION = /,? (?:uh|um|uhm|erm)\b,?|, (?:you know|let's (?:say|see)|what is it),/g;
+
+/** It would read as a range that began on the line above. */
+const BULLET = /\n[ \t]*-+(?![\d-])/g;
+
+/** A slip for the colon in "John 3;16". Between two references a semicolon has a space or a verse beside it. */
+const MISTYPED_COLON = /;(?<=[a-z]{2}\.? ?\d+;)(?=\d+\b(?![:.;]\d))/g;
 
 /** Lower case and plain punctuation, with every character where it was. */
 export const plainText = (text: string): string =>
@@ -50,6 +56,8 @@ export const plainText = (text: string): string =>
     .replaceAll('İ', 'i')
     .toLowerCase()
     .replaceAll('’', "'")
+    .replaceAll('+', '&')
+    .replace(MISTYPED_COLON, ':')
     .replace(/[\u2010-\u2015\u2212]/g, '-');
 
 function spelledNumber(phrase: string, start: number): Token {
@@ -60,7 +68,9 @@ function spelledNumber(phrase: string, start: number): Token {
 }
 
 export function tokenize(text: string): Token[] {
-  const plain = plainText(text).replace(HESITATION, (sound) => ' '.repeat(sound.length));
+  const plain = plainText(text)
+    .replace(HESITATION, (sound) => ' '.repeat(sound.length))
+    .replace(BULLET, (bullet) => bullet.replaceAll('-', ' '));
   const tokens: Token[] = [];
   TOKEN.lastIndex = 0;
   for (let match = TOKEN.exec(plain); match; match = TOKEN.exec(plain)) {

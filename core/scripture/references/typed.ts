@@ -1,4 +1,4 @@
-import { BOOKS_BY_NAME } from './bookNames';
+import { BOOKS_BY_NAME, SHORTHAND } from './bookNames';
 import { type Cursor, words } from './cursor';
 import { countsSomething } from './lookAlikes';
 import type { Citation } from './mention';
@@ -12,9 +12,6 @@ import { AND, CHAPTER, THROUGH, VERSE } from './vocabulary';
 const PLAIN_WORDS = words(
   'is am he so re la ho ma mi ne ti ss ph ep act mar pro mic est levi song songs judge number',
 );
-/** People's names and office shorthand, which need a verse or the company of a reference. */
-const SHORTHAND = words('dan matt phil josh jon zach zech rev ex gal col num');
-const APPOINTMENTS = words('call meet phone email ring');
 const LINKS = new Set([':', '.', ',', ';', ...AND, ...THROUGH, ...VERSE]);
 const SUFFIXES = words('a b c f ff');
 const VERSE_MARKS = words(': v vv vs');
@@ -45,7 +42,7 @@ function startsAnotherBook(cursor: Cursor): boolean {
 
 /** Steps over one more number of a list or range. A sentence's end, a new line or a count ends the reference. */
 function takeLinkedNumber(cursor: Cursor, spaceLinks: boolean): boolean {
-  if (cursor.is('.') && !cursor.isJoined(1)) return false;
+  if (cursor.startsLine() || (cursor.is('.') && !cursor.isJoined(1))) return false;
   const isVerse = cursor.is(':') && cursor.isJoined(1);
   if (cursor.skip(LINKS, 3) === 0 && !spaceLinks) return false;
   if (!isDigits(cursor) || (cursor.startsLine() && !cursor.is('-', -1))) return false;
@@ -63,7 +60,6 @@ export function readTyped(cursor: Cursor): Citation | undefined {
   const first = cursor.peek();
   const standsOut = cursor.isCapitalized() || cursor.startsLine();
   const isLedInto = standsOut || cursor.is(LEAD_INS, -1) || !/^[a-z]/.test(cursor.peek(-1).word);
-  if (cursor.is(APPOINTMENTS, -1) && cursor.is(SHORTHAND)) return undefined;
   if (first.number || first.ordinal || ROMAN_PREFIXES.includes(first.word)) {
     cursor.at++;
     if (cursor.startsLine()) return undefined;

@@ -36,14 +36,24 @@ function pointsAtVerse(cursor: Cursor): boolean {
   );
 }
 
+/** "5:1-20" and "15:4" are neither times of day nor ratios such as "2:1". */
+function canOnlyBeVerses(cursor: Cursor): boolean {
+  const [chapter = 0, verse = 0, end = 0] = [0, 2, 4].map((offset) => cursor.peek(offset).number);
+  const isRange = cursor.is('-', 3) && end > verse && !cursor.is(':', 5);
+  const { word } = cursor.peek(2);
+  return !word.startsWith('0') && (isRange || (word.length === 1 && verse > 1) || chapter > 24);
+}
+
 /** A number that only the mention before it makes a reference. */
 export function readUnlabeled(cursor: Cursor, previous: Mention | undefined): Citation | undefined {
   if (!previous || !cursor.peek().number) return undefined;
-  if (cursor.is(':', 1) && (cursor.is(BEFORE_PAIR, -1) || cursor.is('look', -2))) {
-    const pair = takeChapterAndVerse(cursor);
+  const { spans, to } = previous;
+  if (cursor.is(':', 1)) {
+    const isCited = cursor.is(BEFORE_PAIR, -1) || cursor.is('look', -2);
+    const isListed = spans.length > 0 && cursor.at - to <= CLOSE_BY && canOnlyBeVerses(cursor);
+    const pair = isCited || isListed ? takeChapterAndVerse(cursor) : undefined;
     return pair && { spans: readVerseList(cursor, pair) };
   }
-  const { spans, to } = previous;
   const isAnnounced =
     spans.length > 0 &&
     cursor.at - to <= CLOSE_BY &&
