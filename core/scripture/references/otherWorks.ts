@@ -1,3 +1,4 @@
+import { PERSONAL_NAMES } from './bookNames';
 import { type Cursor, words } from './cursor';
 import type { Mention } from './mention';
 import { isTitle } from './titles';
@@ -19,7 +20,7 @@ const OTHER_WORKS = new Set([
   ...OTHER_SCRIPTURES,
   ...words(`
     novel confession confessions catechism institutes textbook workbook biography autobiography memoir manual
-    handbook bylaws filed bankruptcy`),
+    handbook bylaws constitution filed bankruptcy`),
 ]);
 const OWNERS = words('his her my a');
 const INTO_TITLE = words('in book read reading');
@@ -37,12 +38,19 @@ const fitsHymn = (mention: Mention): boolean =>
   !hasChapter(mention) &&
   mention.spans.every(({ verse = 0, endVerse = verse }) => endVerse <= MOST_HYMN_VERSES);
 
+/** "Keller's book", but not "Luke's book". */
+function namesAuthor(cursor: Cursor, offset: number): boolean {
+  const [name = '', ending] = cursor.peek(offset).word.split("'");
+  return ending === 's' && cursor.is('book', offset + 1) && !PERSONAL_NAMES.has(name) && name !== 'god';
+}
+
 /** "Verse 2 of Amazing Grace", "chapter 3 of my life", "chapter 6 in the workbook". */
 function isNamedAfter(cursor: Cursor, mention: Mention): boolean {
   if (!cursor.is('of')) {
     const isInWork = cursor.is(OF) && (isTitle(cursor, 1, 1) || cursor.sees(OTHER_WORKS, 1, 4));
     return !hasVerse(mention) && (isInWork || cursor.is('bankruptcy'));
   }
+  if (namesAuthor(cursor, 1) || namesAuthor(cursor, 2)) return true;
   return (
     (cursor.is(BEFORE_TITLE, 1) || cursor.isCapitalized(1)) &&
     (!cursor.sees(SCRIPTURE_PARTS, 1, 5) || (cursor.is(OWNERS, 1) && cursor.is('book', 2)))

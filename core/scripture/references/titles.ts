@@ -17,7 +17,7 @@ const OPENING_WORDS = new Set([
 /** A title has some word besides these: "Knowing God", but not "Lord Jesus" or "Palm Sunday". */
 const CHURCH_WORDS = words(`
   god god's jesus christ christ's lord lord's holy spirit father son king apostle pastor paul david simon peter john
-  mary first second third palm easter sunday asia minor caesarea philippi pisidian antioch`);
+  baptist mary magdalene first second third palm easter sunday asia minor caesarea philippi pisidian antioch`);
 /** A name with one of these is the Bible's own, or that of a part or an edition of it. */
 const BIBLE_WORDS = words(`
   bible bibles testament scripture scriptures version translation standard niv esv kjv nkjv nlt nasb csb nrsv

@@ -85,6 +85,7 @@ test.each([
   '\nThe Cost of Discipleship (ch. 4)',
   'In Knowing God, Packer gets to this in chapter 3.',
   'Try chapter 2 in Life Together.',
+  'That is chapter 5 of Tim Keller’s book.',
   'Do chapter 6 in the workbook.',
   'The Westminster Confession, chapter 5, agrees.',
   'It echoes Second Maccabees chapter 7, verse 9.',
