@@ -1,7 +1,8 @@
-import { differenceBy, uniqBy } from 'es-toolkit/array';
-import type { JobResult, ResultRef } from '../jobs/result';
+import { differenceBy, partition, uniqBy } from 'es-toolkit/array';
+import type { JobResult, ResultRef, TranscriptSegment } from '../jobs/result';
+import { timeAtOffset } from '../library/timedLine';
 import { findReferences } from '../scripture/findReferences';
-import { packRef, type PassageRef } from '../scripture/passageRef';
+import { packRef } from '../scripture/passageRef';
 
 /** One piece of generated text. */
 export type AiTextPlace =
@@ -13,26 +14,28 @@ type Lists = Pick<
   'takeaways' | 'takeawayCitations' | 'insights' | 'prompts' | 'transcript' | 'references'
 >;
 
-const namedIn = (text: string): PassageRef[] => findReferences(text).map(({ ref }) => ref);
+/** Each passage at its first mention. The transcript is read whole, since a bare verse depends on earlier lines. */
+function namedIn(transcript: TranscriptSegment[]): ResultRef[] {
+  const lines = transcript.map(({ text, startSec }) => ({ text, atSec: startSec ?? null }));
+  const named = findReferences(lines.map(({ text }) => text).join(' ')).map(({ ref, start }): ResultRef => ({
+    ...ref,
+    origin: 'source',
+    atSec: timeAtOffset(lines, start) ?? undefined,
+  }));
+  return uniqBy(named, packRef);
+}
 
-/** A reference that was misheard in a line of the transcript gives way to the one in its new wording. */
-function referencesAfter({ transcript, references }: Lists, index: number, text: string): ResultRef[] {
-  const { text: misheard, startSec } = transcript[index]!;
-  const [before, after] = [namedIn(misheard), namedIn(text)];
-  const lost = differenceBy(before, after, packRef).map(packRef);
-  const isHere = ({ atSec }: ResultRef): boolean =>
-    atSec === undefined ||
-    (atSec >= (startSec ?? 0) && atSec < (transcript[index + 1]?.startSec ?? Infinity));
+const mentionKey = (ref: ResultRef): string => `${packRef(ref)} ${ref.atSec}`;
 
-  const heard = [
-    ...references.filter((ref) => ref.origin === 'source' && !(isHere(ref) && lost.includes(packRef(ref)))),
-    ...differenceBy(after, before, packRef).map((ref): ResultRef => ({
-      ...ref,
-      origin: 'source',
-      atSec: startSec,
-    })),
+/** The references that were misheard give way to those in the corrected transcript. */
+function referencesAfter({ transcript, references }: Lists, corrected: TranscriptSegment[]): ResultRef[] {
+  const [before, after] = [namedIn(transcript), namedIn(corrected)];
+  const [heard, suggested] = partition(references, ({ origin }) => origin === 'source');
+  const stillHeard = [
+    ...differenceBy(heard, differenceBy(before, after, mentionKey), packRef),
+    ...differenceBy(after, before, mentionKey),
   ].sort((a, b) => (a.atSec ?? 0) - (b.atSec ?? 0));
-  return uniqBy([...heard, ...references.filter(({ origin }) => origin === 'suggested')], packRef);
+  return uniqBy([...stillHeard, ...suggested], packRef);
 }
 
 /** What changes when the user rewords that piece. Emptying it removes it, with its citation or its times. */
@@ -50,10 +53,8 @@ export function correctionOf(
       : items.filter((_, index) => index !== place.index);
 
   if (place.part === 'transcript') {
-    return {
-      transcript: revise(result.transcript, (segment) => ({ ...segment, text })),
-      references: referencesAfter(result, place.index, text),
-    };
+    const transcript = revise(result.transcript, (segment) => ({ ...segment, text }));
+    return { transcript, references: referencesAfter(result, transcript) };
   }
   return {
     [place.part]: revise(result[place.part], () => text),
