@@ -10,6 +10,20 @@ const LONGEST_OMISSION = 200;
 
 const WITHIN_A_WORD = /^[\p{Lu}\p{Ll}\p{N}]['’]?[\p{Lu}\p{Ll}\p{N}]/u;
 
+/** In words: how far before a quote a "not" in its clause can still reverse it. */
+const NEGATION_REACH = 8;
+const NEGATION = /\b(not|no|never|nowhere|cannot)\b|n['’]t\b/i;
+
+/** Where a citation begins, so that "saved by works" is never shown for "We are not saved by works". */
+function startWithNegation(text: string, position: number): number {
+  const clause = text
+    .slice(0, position)
+    .split(/[.,;:!?\n]/)
+    .at(-1)!;
+  const near = clause.split(' ').slice(-NEGATION_REACH).join(' ');
+  return NEGATION.test(near) ? position - near.trimStart().length : position;
+}
+
 export interface FoundQuote {
   /** In the source's own spelling, whatever the model made of it. */
   citation: Citation;
@@ -57,7 +71,7 @@ export function quoteFinder(source: Source): (quote: string) => FoundQuote | nul
     for (let start = findWords(pieces[0]!, 0); start >= 0; start = findWords(pieces[0]!, start + 1)) {
       const end = endOfPieces(pieces, start);
       if (end === null) continue;
-      const [position, last] = [positions[start]!, positions[end - 1]!];
+      const [position, last] = [startWithNegation(text, positions[start]!), positions[end - 1]!];
       const ending = /^.\p{M}*[.!?]?/u.exec(text.slice(last))![0];
       const citation = {
         quote: tidySpaces(text.slice(position, last) + ending),

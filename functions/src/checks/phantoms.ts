@@ -8,7 +8,7 @@ const SOUND_LABEL =
 
 /** These two are matched against a whole line's letters. */
 const CREDIT =
-  /^((subtitles?|captions?|captioning|transcription|transcribed)(provided|made)?by.{0,60}|thank(s|you)(so|very)?(much)?forwatching(?!over|out).{0,40}|(please|dontforgetto)(likeand)?subscribe.{0,30}|(ill)?seeyouinthenextvideo)$/;
+  /^((subtitles?|captions?|captioning|transcription|transcribed)(provided|made)?by.{0,60}|thank(s|you)(so|very)?(much)?forwatching((and|please|ill|see|dont|every|guys|bye|today|(this|the|my|our)video).{0,40})?|(please|dontforgetto)(likeand)?subscribe.{0,30}|(ill)?seeyouinthenextvideo)$/;
 const FILLER = /^(thankyou((so|very)much)?|thanks|you|bye|okay|so|oh|uh|um|hmm|mm|the(end)?|music)+$/;
 
 /** Nobody takes this long to say "Thank you." */

@@ -14,10 +14,13 @@ import { lettersOf } from './words';
 
 const MAX_SUGGESTIONS = 8;
 
-const bookCalled = (name: string): string =>
-  BOOK_CODES.find((code) => [code, bookName(code)].map(lettersOf).includes(lettersOf(name))) ??
-  findReferences(`${name} 1:1`).find(({ start }) => start === 0)?.ref.book ??
-  name;
+function bookCalled(name: string): string {
+  const exact = BOOK_CODES.find((code) => [code, bookName(code)].map(lettersOf).includes(lettersOf(name)));
+  // With a chapter in the name, as in "John 3", the numbers that go with it can't be trusted.
+  if (exact || /\d$/.test(name)) return exact ?? name;
+  const found = findReferences(`${name.replace(/^the /i, '')} 1:1`);
+  return found.find(({ start }) => start === 0)?.ref.book ?? name;
+}
 
 /** What our own finder reads in the source, then what only the model offers, if it exists. */
 export function checkReferences(source: Source, offered: UncheckedRef[], subject?: PassageRef): ResultRef[] {

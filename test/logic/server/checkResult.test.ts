@@ -31,6 +31,14 @@ describe('a quote', () => {
     expect(find('We are ... to save ourselves').quote).toBe('We are unable to save ourselves.');
   });
 
+  test('gets back a denial that it was cut from', () => {
+    const findIn = quoteFinder(
+      sourceOfText('No, friends. We aren’t saved by our works, but kept by his grace.'),
+    );
+    expect(findIn('saved by our works').citation.quote).toBe('We aren’t saved by our works');
+    expect(findIn('kept by his grace').citation.quote).toBe('kept by his grace.');
+  });
+
   test.each([
     'able to save ourselves',
     'We are able to save',
@@ -84,10 +92,14 @@ test('a spoken reference is heard, an unspoken one suggested, and an impossible 
     verse('John', 3, 99),
     verse('Hezekiah', 1, 1),
     verse('4 John', 1, 1),
+    verse('Ecclesiasticus', 3, 1),
+    verse('John 3', 16, 1),
+    verse('The Gospel of Mark', 10, 45),
   ];
   expect(check({ references: offered }).references).toEqual([
     { ...verse('EPH', 2, 8), origin: 'source', atSec: 1390 },
     { ...verse('PSA', 23, 1), origin: 'suggested' },
+    { ...verse('MRK', 10, 45), origin: 'suggested' },
   ]);
 });
 

@@ -30,6 +30,7 @@ test.each([
   'Holy, holy, holy is the Lord.',
   'The word here is ἀγάπη, which means love.',
   'Thank you for watching over us, Father.',
+  'Thank you for watching the kids last week.',
   'Translated by Tyndale, it reads a little differently.',
   'Naïve as we are, he loves us.',
 ])('%j is kept', (line) => {
