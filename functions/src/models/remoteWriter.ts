@@ -9,6 +9,7 @@ import { messagesFor, REPLY_SCHEMA, replyTokensFor } from './prompts';
 
 const OVERFLOW = /context[ _](length|size|window)|too many tokens|(prompt|input) is too (long|large)/i;
 const FILTERED = /content[ _](filter|policy|management)/i;
+const UNSUPPORTED_SAMPLING = /unsupported (parameter|value)\W+(max_tokens|temperature)/i;
 const SPOKEN_REFUSAL =
   /^(I['’]m sorry|I am sorry|Sorry|I can['’]t|I cannot|I won['’]t|I['’]m (not |un)able)\b[^{]*$/i;
 
@@ -17,6 +18,10 @@ const declined = (): JobFailure => new JobFailure('refused', 'The AI model decli
 /** Ollama drops what does not fit and says nothing. Its count of tokens then falls far short of what was sent. */
 const wasCutShort = (sentLength: number, readTokens = 0): boolean =>
   readTokens >= 2000 && sentLength / readTokens > 6;
+
+/** Reasoning models take no temperature, and know the reply's limit only by its newer name. */
+const refusesSampling = (error: unknown): boolean =>
+  error instanceof APIError && error.status === 400 && UNSUPPORTED_SAMPLING.test(error.message);
 
 function rethrowWritingError(cause: unknown): never {
   if (cause instanceof APIError && cause.status !== 429) {
@@ -43,19 +48,26 @@ export async function writeAt(
   signal: AbortSignal,
 ): Promise<Draft> {
   const messages = messagesFor(task);
-  const { choices, usage } = await clientFor(address)
-    .chat.completions.create(
+  const tokens = replyTokensFor(address.contextTokens);
+  const ask = (
+    sampling: Partial<OpenAI.ChatCompletionCreateParamsNonStreaming>,
+  ): Promise<OpenAI.ChatCompletion> =>
+    clientFor(address).chat.completions.create(
       {
+        ...sampling,
         model: address.model,
         messages,
-        temperature: 0.2,
-        max_tokens: replyTokensFor(address.contextTokens),
         response_format: {
           type: 'json_schema',
           json_schema: { name: 'note', strict: true, schema: REPLY_SCHEMA },
         },
       },
       { signal },
+    );
+
+  const { choices, usage } = await ask({ temperature: 0.2, max_tokens: tokens })
+    .catch((error) =>
+      refusesSampling(error) ? ask({ max_completion_tokens: tokens }) : Promise.reject(error),
     )
     .catch(rethrowWritingError);
 

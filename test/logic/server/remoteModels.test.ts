@@ -91,6 +91,17 @@ describe('the writer', () => {
     },
   );
 
+  test('asks a reasoning model again without the settings that it refuses', async () => {
+    answer
+      .mockReturnValueOnce(
+        failure(400, "Unsupported parameter: 'max_tokens' is not supported with this model."),
+      )
+      .mockReturnValue(chatReply({ summary: 'Grace.' }));
+    expect((await write()).summary).toBe('Grace.');
+    const { temperature, max_tokens, max_completion_tokens } = await answer.mock.lastCall[0].json();
+    expect([temperature, max_tokens, max_completion_tokens]).toEqual([undefined, undefined, 1365]);
+  });
+
   test.each([
     ['fenced JSON', 'Here it is:\n```json\n{"summary": "Grace."}\n```'],
     ['thinking aloud', '<think>Use {braces}.</think>{"summary": "Grace."}'],
