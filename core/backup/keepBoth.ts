@@ -1,3 +1,5 @@
+import type { TimedText } from '../notes/paragraphTimes';
+
 /** Between two versions of a long text. */
 export const FROM_BACKUP = '\n\nFrom a backup:\n';
 
@@ -23,11 +25,6 @@ export function keepBoth<Text extends string | null>(
 ): Text | string {
   if (!theirs || holds(ours ?? '', theirs)) return ours;
   return !ours || holds(theirs, ours) ? theirs : ours + joiner + theirs;
-}
-
-interface TimedText {
-  userText: string;
-  paragraphTimes: (number | null)[];
 }
 
 const lineCount = (text: string): number => text.split('\n').length;

@@ -1,6 +1,5 @@
 import type { Allowance, Amount } from '../../../core/jobs/account';
-
-const minutes = (count: number): string => `${count} ${count === 1 ? 'minute' : 'minutes'}`;
+import { plural } from '../../../core/plural';
 
 const monthAndDay = (moment: number): string =>
   new Date(moment).toLocaleDateString('en-US', { month: 'long', day: 'numeric', timeZone: 'UTC' });
@@ -12,7 +11,8 @@ export function allowanceProblem({ left, renewsAt }: Allowance, amount: Amount):
     : 'Verify your email to get more.';
   if (amount.requests > left.requests) return `You have no AI requests left. ${remedy}`;
   if (amount.audioSec <= left.audioSec) return null;
-  const [needed, remaining] = [Math.ceil(amount.audioSec / 60), Math.floor(left.audioSec / 60)].map(minutes);
+  const needed = plural(Math.ceil(amount.audioSec / 60), 'minute');
+  const remaining = plural(Math.floor(left.audioSec / 60), 'minute');
   return `This audio takes ${needed} of your allowance, and you have ${remaining} left. ${remedy}`;
 }
 
