@@ -1,4 +1,4 @@
-import { PERSONAL_NAMES, SHORTHAND } from './bookNames';
+import { EVERYDAY_NAMES, PERSONAL_NAMES, SHORTHAND } from './bookNames';
 import { type Cursor, words } from './cursor';
 import type { Mention } from './mention';
 import { AND, THROUGH } from './vocabulary';
@@ -13,6 +13,7 @@ const THINGS = words(`
   people men women kids children sons daughters brothers sisters boys girls guys friends students others
   disciples apostles tribes lepers loaves baskets coins sheep boxes copies items
   soldiers spies servants virgins bridesmaids angels visitors prophets fish different separate`);
+const NOT_ONLY_BOOKS = new Set([...PERSONAL_NAMES, ...EVERYDAY_NAMES, ...SHORTHAND]);
 const POINTED = words('to out us back forward');
 /** Any number may be followed by these, but "one" then names no chapter or verse. */
 const AFTER_PRONOUN_ONE = words(`
@@ -24,11 +25,12 @@ const endsRange = (cursor: Cursor): boolean =>
   cursor.is('-', -1) && cursor.isJoined() && cursor.isJoined(-1) && cursor.peek(-2).number !== undefined;
 
 /** Nothing is counted in "in Acts 2 people shared all they had", or in a line that begins "Eph 6 children obey". */
-const followsLeadingName = (cursor: Cursor): boolean =>
-  cursor.is('in', -2) ||
-  (/^[a-z]/.test(cursor.peek(-1).word) &&
-    !cursor.peek().spelled &&
-    cursor.startsLine(cursor.peek(-2).number && !cursor.startsLine(-1) ? -2 : -1));
+function followsLeadingName(cursor: Cursor): boolean {
+  if (cursor.is('in', -2)) return true;
+  if (cursor.peek().spelled || !/^[a-z]/.test(cursor.peek(-1).word)) return false;
+  if (cursor.startsLine(-1)) return !cursor.is(NOT_ONLY_BOOKS, -1);
+  return cursor.peek(-2).number !== undefined && cursor.startsLine(-2);
+}
 
 /** Whether the number at the cursor counts or times something: "three things", "3 or 4 days", "10 a.m." */
 export function countsSomething(cursor: Cursor): boolean {
@@ -74,7 +76,7 @@ const JOHN = words('john jn');
 
 /** The 1 of "Week 1 John 1:1-18", which makes no letter of the gospel. */
 export const numbersOutline = (cursor: Cursor): boolean =>
-  cursor.is(JOHN, 1) && cursor.is(OUTLINE_PARTS, -1) && cursor.startsLine(-1);
+  !cursor.peek().ordinal && cursor.is(JOHN, 1) && cursor.is(OUTLINE_PARTS, -1) && cursor.startsLine(-1);
 
 const CLOSELY = words('right just comes');
 const BESIDE = words('before after past');

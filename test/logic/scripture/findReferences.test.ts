@@ -31,7 +31,7 @@ const FORMS = {
   'in an outline': [
     ['Eph 6:1-4 children obey', 'Ephesians 6:1–4'],
     ['Eph 2:8-9 - 3 truths', 'Ephesians 2:8–9'],
-    ['John 10 sheep\n- 1 Cor 12 parts of a body', 'John 10; 1 Corinthians 12'],
+    ['Eph 6 children obey\n- 1 Cor 12 parts of a body', 'Ephesians 6; 1 Corinthians 12'],
     ['what makes an elder Titus 1:6, God’s call Ex 3:4', 'Titus 1:6; Exodus 3:4'],
     ['Ps 23\n- 2 things', 'Psalm 23'],
     ['Rom 8:1\n- 3 results', 'Romans 8:1'],
@@ -108,6 +108,7 @@ test.each([
   'Mark said 3 things',
   'the time is 5:30',
   'lunch with Luke 12:30 pm',
+  'Ruth 2 kids',
   'coffee w/ Dan 10:15',
   'youth night with Pastor Mark 6:30',
   'he asked Peter three times',
