@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { APIError } from 'openai';
+import { APIError, type OpenAI } from 'openai';
 import { JobFailure } from '../failure';
 import type { Settings } from '../settings';
 import { clientFor, rethrowForPipeline } from './client';
