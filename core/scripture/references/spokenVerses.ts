@@ -61,7 +61,7 @@ function readRangeEnd(cursor: Cursor, { chapter, verse = 0 }: Span): Span | unde
 
 function withRange(cursor: Cursor, start: Span): Span {
   if (cursor.isJoined()) cursor.take(HALF_VERSES);
-  if (cursor.take('ff') || cursor.take('and', 'following')) return { ...start, endVerse: Infinity };
+  if (cursor.take('ff')) return { ...start, endVerse: Infinity };
   return { ...start, ...cursor.attempt(() => takeThrough(cursor) && readRangeEnd(cursor, start)) };
 }
 

@@ -49,7 +49,7 @@ const FORMS = {
     ['so Romans 5, 8 points to the cross', 'Romans 5:8'],
     ['Romans, what is it, 5, 8', 'Romans 5:8'],
     ['Open up to Jonah. It is a short book, and easy to miss. We are in chapter 3', 'Jonah 3'],
-    ['Ephesians 6, verse 10 and following', 'Ephesians 6:10–24'],
+    ['Ephesians 6, verse 10 and following', 'Ephesians 6:10'],
     ['Romans 828', 'Romans 8:28'],
     ['Romans 323 and 623', 'Romans 3:23; Romans 6:23'],
     ['Romans 3, 23 and 6, 23', 'Romans 3:23; Romans 6:23'],
