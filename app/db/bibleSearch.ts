@@ -1,18 +1,22 @@
 import { type SQL, sql, StringChunk } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit/array';
 import { type BookCode, booksOf, isBookCode, type Testament } from '../../core/scripture/books';
 import type { PassageRef } from '../../core/scripture/passageRef';
 import { otherTranslation, type Translation, TRANSLATIONS } from '../../core/scripture/translations';
 import { refAtPlace, versePlace } from '../../core/scripture/verse';
 import { type BibleQuery, planBibleQuery, type Vocabulary } from '../../core/search/bibleQuery';
-import { ftsPhrase } from '../../core/search/ftsExpression';
+import { ftsAny, ftsPhrase } from '../../core/search/ftsExpression';
+import { readSaying } from '../../core/search/saying';
 import { parseSearchTerms } from '../../core/search/searchTerms';
 import { MATCH_END, MATCH_START, matchedWordCount } from '../../core/search/snippet';
 import { nearestSpelling } from '../../core/search/spelling';
 import type { Db } from './db';
+import { scanIndexIn } from './scanIndex';
 
 const PAGE_SIZE = 20;
 const MOST_COMPLETIONS = 16;
 const SNIPPET_WORDS = 48;
+const MOST_NEAR_MISSES_WEIGHED = 200;
 
 /** One for each column of the index, which are in the order of `TRANSLATIONS`. */
 const SNIPPETS = TRANSLATIONS.map(
@@ -118,11 +122,11 @@ async function readHits(
   db: Db,
   { translation: open, scope }: BibleSearch,
   { wordCount }: BibleQuery,
-  slice: { expression: string; ranked: boolean; offset: number; limit: number },
+  expression: string,
+  ending: string,
 ): Promise<VerseHit[]> {
-  const ending = `ORDER BY ${slice.ranked ? 'rank' : 'rowid'} LIMIT ${slice.limit} OFFSET ${slice.offset}`;
   const rows = await db.values<[number, string | null, string | null]>(
-    selectMatches(`rowid, ${SNIPPETS}`, slice.expression, scope, ending),
+    selectMatches(`rowid, ${SNIPPETS}`, expression, scope, ending),
   );
   const other = otherTranslation(open);
   return rows.map(([place, web, kjv]) => {
@@ -133,25 +137,46 @@ async function readHits(
   });
 }
 
+/** The index ranks by words alone, so its best are weighed again by the order and nearness of those words. */
+async function readClosest(
+  db: Db,
+  search: BibleSearch,
+  query: BibleQuery,
+  nearMiss: string,
+): Promise<VerseHit[]> {
+  const saying = await readSaying(scanIndexIn(db), parseSearchTerms(search.typed));
+  const expression = ftsAny([nearMiss, ...saying.olderWords.map((word) => ftsPhrase([word]))]);
+  const best = selectMatches(
+    'rowid',
+    expression,
+    search.scope,
+    `ORDER BY rank LIMIT ${MOST_NEAR_MISSES_WEIGHED}`,
+  );
+  const rows = await db.values<[number, string]>(
+    sql`SELECT place, terms FROM scan_verses WHERE place IN (${best})`,
+  );
+  const places = saying.rank(rows.map(([place, terms]) => ({ place, terms }))).slice(0, PAGE_SIZE);
+  const hits = await readHits(db, search, query, expression, `AND +rowid IN (${places.join()})`);
+  return sortBy(hits, [({ ref }) => places.indexOf(versePlace(ref.book, ref.chapter, ref.verseStart))]);
+}
+
 /** One page of results. The count is a query of its own, so that this never waits for it. */
 export async function searchBible(db: Db, search: BibleSearch, from = FIRST_PAGE): Promise<HitPage> {
   const query = await plan(db, search.typed);
   const page: HitPage = { hits: [], next: null, rankable: query?.worthRanking ?? false, nearMisses: false };
   if (!query) return page;
 
-  const ranked = query.worthRanking && !search.inBibleOrder;
+  const order = query.worthRanking && !search.inBibleOrder ? 'rank' : 'rowid';
   const tiers = query.worthRanking && search.inBibleOrder ? [query.everyTerm] : query.tiers;
   for (let { tier, offset } = from; tier < tiers.length; tier++, offset = 0) {
     const limit = PAGE_SIZE - page.hits.length;
-    page.hits.push(
-      ...(await readHits(db, search, query, { expression: tiers[tier]!, ranked, offset, limit })),
-    );
+    const ending = `ORDER BY ${order} LIMIT ${limit} OFFSET ${offset}`;
+    page.hits.push(...(await readHits(db, search, query, tiers[tier]!, ending)));
     if (page.hits.length === PAGE_SIZE) return { ...page, next: { tier, offset: offset + limit } };
   }
 
   if (page.hits.length > 0 || from.offset > 0 || !query.nearMiss) return page;
-  const closest = { expression: query.nearMiss, ranked: true, offset: 0, limit: PAGE_SIZE };
-  return { ...page, hits: await readHits(db, search, query, closest), nearMisses: true };
+  return { ...page, hits: await readClosest(db, search, query, query.nearMiss), nearMisses: true };
 }
 
 export async function countBibleMatches(

@@ -105,10 +105,22 @@ test('wording from a translation that is not bundled gets the closest verses, an
   expect([page.nearMisses, names(page.hits)[0]]).toEqual([true, 'Philippians 4:13']);
 });
 
-test('a saying with one telling word still gets the closest verses', async () => {
-  expect(names((await firstPage('come to me all who are weary')).hits).slice(0, 3)).toContain(
-    'Matthew 11:28',
-  );
+test.each([
+  ['come to me all who are weary', 'Matthew 11:28'],
+  ['do not be anxious about anything', 'Philippians 4:6'],
+  ['I know the plans I have for you', 'Jeremiah 29:11'],
+  ['God works all things for good', 'Romans 8:28'],
+  ['don’t worry about tomorrow', 'Matthew 6:34'],
+  ['love keeps no record of wrongs', '1 Corinthians 13:5'],
+  ['he will not let you be tempted beyond what you can bear', '1 Corinthians 10:13'],
+])('“%s” has %s among its first three', async (typed, meant) => {
+  expect(names((await firstPage(typed)).hits).slice(0, 3)).toContain(meant);
+});
+
+test('the closest verses keep to the chosen book, and mark the older word', async () => {
+  const { hits } = await firstPage('I know the plans I have for you', { scope: 'JER' });
+  expect(new Set(hits.map(({ ref }) => ref.book))).toEqual(new Set(['JER']));
+  expect(marked(hits[0])).toContain('thoughts');
 });
 
 test.each([
