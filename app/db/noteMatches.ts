@@ -1,11 +1,14 @@
 import { type SQL, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit/math';
 import type { NoteQuery, Phrase } from '../../core/library/noteQuery';
-import { ftsPhrase } from '../../core/search/ftsExpression';
+import type { OtherForms } from '../../core/library/wordForms';
+import { ftsAny, ftsPhrase } from '../../core/search/ftsExpression';
 import type { Db } from './db';
 import { type NoteFilter, passesFilter, type Slice } from './noteLists';
 import { touchesAny } from './noteReferences';
 import { NOTE_PART, ROWS_PER_KEY } from './schema/noteIndex';
+
+export type WidenedQuery = NoteQuery & { forms: OtherForms };
 
 export interface NoteMatch {
   id: string;
@@ -16,8 +19,10 @@ export interface NoteMatch {
 /** At each note's key, the bits of the parts that were found. */
 type PartsByKey = Uint8Array;
 
-const rowsWith = ({ words, prefix }: Phrase): SQL =>
-  sql`SELECT rowid FROM note_search(${ftsPhrase(words) + (prefix ? '*' : '')})`;
+function rowsWith(...phrases: Phrase[]): SQL {
+  const expression = ftsAny(phrases.map(({ words, prefix }) => ftsPhrase(words) + (prefix ? '*' : '')));
+  return sql`SELECT rowid FROM note_search(${expression})`;
+}
 
 const headingsWhere = (condition: SQL): SQL => sql`
   SELECT key * ${ROWS_PER_KEY} + ${NOTE_PART.heading} FROM notes JOIN indexed_notes ON note_id = id
@@ -44,7 +49,7 @@ async function partsIn(db: Db, rows: SQL): Promise<PartsByKey> {
 }
 
 /** The rows that hold the query word for word, and the sets of rows that a note must otherwise be in all of. */
-function rowsFor({ whole, terms, initials, passages }: NoteQuery): { exact: SQL; loose: SQL[] } {
+function rowsFor({ whole, terms, initials, passages, forms }: WidenedQuery): { exact: SQL; loose: SQL[] } {
   const exact = rowsWith(whole);
   if (passages.length > 0) {
     const touching = sql`
@@ -56,7 +61,15 @@ function rowsFor({ whole, terms, initials, passages }: NoteQuery): { exact: SQL;
     const titled = headingsWhere(sql`' ' || title LIKE ${`% ${initials}%`}`);
     return { exact: sql`${exact} UNION ALL ${titled}`, loose: [] };
   }
-  return { exact, loose: terms[0]!.words.length === whole.words.length ? [] : terms.map(rowsWith) };
+  const formsOf = ({ words }: Phrase): Phrase[] =>
+    (forms.get(words.join(' ')) ?? []).map((form) => ({ words: [form], prefix: false }));
+  if (terms[0]!.words.length < whole.words.length)
+    return { exact, loose: terms.map((term) => rowsWith(term, ...formsOf(term))) };
+  // What only continues the word is among the exact rows already.
+  const others = formsOf(whole).filter(
+    ({ words }) => !whole.prefix || !words[0]!.startsWith(whole.words[0]!),
+  );
+  return { exact, loose: others.length > 0 ? [rowsWith(...others)] : [] };
 }
 
 /** The keys of the notes that match, in groups of equal rank, the best first. */
@@ -90,12 +103,12 @@ function sliceOf(db: Db, ranks: number[][], { limit, offset }: Slice): Promise<[
 }
 
 /**
- * Notes with the words side by side come before those with them scattered. Within each, a match in the title
- * is first and one in the transcript last, and then the Library's own order holds.
+ * Notes with the words side by side come before those with them scattered or in other forms. Within each, a match
+ * in the title is first and one in the transcript last, and then the Library's own order holds.
  */
 export async function matchNotes(
   db: Db,
-  query: NoteQuery,
+  query: WidenedQuery,
   filter: NoteFilter,
   slice: Slice,
 ): Promise<{ total: number; matches: NoteMatch[] }> {

@@ -2,7 +2,9 @@ import { and, desc, eq, inArray, isNull } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { findExcerpt } from '../../core/library/excerpt';
-import { type NoteQuery, parseNoteQuery } from '../../core/library/noteQuery';
+import { parseNoteQuery } from '../../core/library/noteQuery';
+import { joinLines } from '../../core/library/timedLine';
+import { createRewording, otherFormsIn } from '../../core/library/wordForms';
 import { formatRef, type PassageRef } from '../../core/scripture/passageRef';
 import { MATCH_END, MATCH_START } from '../../core/search/snippet';
 import type { Db } from './db';
@@ -16,7 +18,7 @@ import {
   selectSummaries,
   type Slice,
 } from './noteLists';
-import { matchNotes, type NoteMatch } from './noteMatches';
+import { matchNotes, type NoteMatch, type WidenedQuery } from './noteMatches';
 import { touchesAny } from './noteReferences';
 import { NOTE_PART, type NotePart, type NoteReference, noteReferences, notes } from './schema';
 
@@ -55,6 +57,11 @@ export interface NotePage {
 
 export const pageSizeFor = ({ text }: NoteCriteria): number => (text ? HITS_PER_PAGE : NOTES_PER_PAGE);
 
+function queryOf(text: string): WidenedQuery | null {
+  const query = parseNoteQuery(text);
+  return query && { ...query, forms: otherFormsIn(text) };
+}
+
 type ExcerptsByNote = Record<string, Excerpt>;
 
 async function passageExcerpts(db: Db, noteIds: string[], passages: PassageRef[]): Promise<ExcerptsByNote> {
@@ -72,13 +79,14 @@ async function passageExcerpts(db: Db, noteIds: string[], passages: PassageRef[]
   });
 }
 
-async function wordExcerpts(db: Db, matches: NoteMatch[], query: NoteQuery): Promise<ExcerptsByNote> {
+async function wordExcerpts(db: Db, matches: NoteMatch[], query: WidenedQuery): Promise<ExcerptsByNote> {
   const byPlace = groupBy(matches, ({ parts }) => SHOWN_FIRST.find((part) => parts & NOTE_PART[part])!);
   const excerpts: ExcerptsByNote = {};
+  const asWrittenIn = createRewording(query, query.forms);
   for (const place of Object.keys(byPlace) as NotePart[]) {
     const ids = byPlace[place].map(({ id }) => id);
     for (const [id, lines] of await readPartLines(db, ids, place, query.whole)) {
-      const found = findExcerpt(lines, query);
+      const found = findExcerpt(lines, asWrittenIn(joinLines(lines)));
       if (found) excerpts[id] = { ...found, place, atSec: place === 'transcript' ? found.atSec : null };
     }
   }
@@ -91,7 +99,7 @@ export async function findNotePage(
   { text, ...filter }: NoteCriteria,
   slice: Slice,
 ): Promise<NotePage> {
-  const query = parseNoteQuery(text);
+  const query = queryOf(text);
   if (!query) {
     return {
       total: await db.$count(notes, passesFilter(filter)),
@@ -113,7 +121,7 @@ export async function findNotePage(
 
 /** The notes on all pages. */
 export async function findNoteIds(db: Db, { text, ...filter }: NoteCriteria): Promise<string[]> {
-  const query = parseNoteQuery(text);
+  const query = queryOf(text);
   const rows = query
     ? (await matchNotes(db, query, filter, EVERY_ROW)).matches
     : await db.select({ id: notes.id }).from(notes).where(passesFilter(filter));

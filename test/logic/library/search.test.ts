@@ -147,6 +147,31 @@ test.each([
   expect((await search(typed)).map(marked)).toEqual([snippet]);
 });
 
+test.each([
+  ['forgive', 'On [forgiveness]'],
+  ['forgive', 'Keep [forgiving]'],
+  ['forgiveness', 'He [forgives]'],
+  ['prayers', 'Practice [prayer]'],
+  ['prayed', 'Praise and [praying]'],
+  ['pray daily', 'She [prays] it [daily]'],
+  ['loving enemy', '[Love] your [enemies]'],
+  ['mercies', 'A merchant’s [mercy]'],
+  ['sin ', 'Since singing, all have [sinned]'],
+])('“%s” finds another form of the word: %s', async (typed, snippet) => {
+  const { search } = await libraryOf({ title: 'Untitled', spoken: { 7: snippet.replace(/[[\]]/g, '') } });
+  expect((await search(typed)).map(marked)).toEqual([snippet]);
+});
+
+test('the form that was typed comes first, and in quotes it alone is found', async () => {
+  const { titles } = await libraryOf(
+    { title: 'Hoping', pinned: true },
+    { title: 'Advent', userText: 'They hoped' },
+    { title: 'Hopped' },
+  );
+  expect(await titles('hoped')).toEqual(['Advent', 'Hoping']);
+  expect(await titles('"hoped"')).toEqual(['Advent']);
+});
+
 test('nothing that can be typed is an error', async () => {
   const { search } = await libraryOf({ title: 'NEAR or far', userText: '50% (a*b) "c" 3:16' });
   const pieces = fc.constantFrom(
