@@ -18,8 +18,12 @@ export function fakeRecorder(files) {
       const writer = await files.openWriter(path);
       let isRecording = false;
       let elapsedSec = 0;
-      recorder.end = onEnded;
+      recorder.end = (ending) => {
+        isRecording = false;
+        onEnded(ending);
+      };
       recorder.capture = async (seconds) => {
+        if (!isRecording) return;
         await writer.write(Buffer.concat(toneFrames(seconds)));
         elapsedSec += seconds;
       };
