@@ -50,6 +50,8 @@ export function createPhotoService(context: Context): PhotoService {
   }
 
   async function pickFor(destination: Destination, origin: PhotoOrigin): Promise<void> {
+    // A scan that Android cut short leaves its photo waiting, and it would pass for this picker's.
+    for (const stray of await photoSource.takePending().catch(() => [])) await files.remove(stray);
     await storage.setItem(DESTINATION_KEY, JSON.stringify(destination));
     try {
       await attachAll(await photoSource.pick(origin, MOST_AT_ONCE), destination);

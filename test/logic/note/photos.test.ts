@@ -83,6 +83,16 @@ describe('when Android closes the app behind the camera', () => {
     expect(await app.stored()).toMatchObject([{ atSec: 95 }]);
   });
 
+  test('an earlier scan’s photo does not join the next note that is given one', async () => {
+    const app = await setUp();
+    app.photoSource.takePending.mockResolvedValueOnce([await app.photoSource.makePhoto()]);
+    await loseCamera(app, app.id);
+
+    app.device.setForeground(true);
+    await settle();
+    expect([await app.stored(), await app.files.list('cache')]).toEqual([[], []]);
+  });
+
   test('a later scan’s photo is not mistaken for it', async () => {
     const app = await setUp();
     await loseCamera(app, app.id);
