@@ -39,6 +39,17 @@ export async function recordSending(
     });
 }
 
+/** The part of a note's audio that was last sent. Null when that was all of it, or nothing was. */
+export async function findLastSentRange(db: Db, noteId: string): Promise<Sending['range']> {
+  const [last] = await db
+    .select({ range: aiSendings.range })
+    .from(aiSendings)
+    .where(eq(aiSendings.noteId, noteId))
+    .orderBy(desc(sql`rowid`))
+    .limit(1);
+  return last?.range ?? null;
+}
+
 export async function markOffServer(db: Db, id: string): Promise<void> {
   await db.update(aiSendings).set({ onServer: false }).where(eq(aiSendings.id, id));
 }

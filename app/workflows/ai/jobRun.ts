@@ -50,9 +50,11 @@ export async function attemptSending<T>(
   const record = (sentAt: number | null, sentBytes: number): Promise<void> =>
     recordSending(library.db, run.job, { processor: run.processor(), sentAt, sentBytes });
 
-  await record((await network.current()) === 'none' ? null : clock.now().getTime(), 0);
   try {
-    const reply = await attempt(run, call);
+    const reply = await attempt(run, async () => {
+      await record((await network.current()) === 'none' ? null : clock.now().getTime(), 0);
+      return call();
+    });
     await record(clock.now().getTime(), bytesOf(reply));
     return reply;
   } catch (error) {

@@ -6,6 +6,7 @@ import type { PassageRef } from '../../../core/scripture/passageRef';
 import { UserError } from '../../../core/userError';
 import { findJobOfNote } from '../../db/aiJobs';
 import { findResultEdit } from '../../db/aiResults';
+import { findLastSentRange } from '../../db/aiSendings';
 import { readPassage, readPassageText } from '../../db/bible';
 import type { Db } from '../../db/db';
 import { findNote } from '../../db/notes';
@@ -93,7 +94,7 @@ export async function describeOutgoing(sources: Sources, db: Db, noteId: string)
     bytes: audioBytes + textBytesOf(request),
     durationSec: note.durationSec ?? 0,
     editedAt: (await findResultEdit(db, noteId))?.editedAt ?? null,
-    lastRange: last?.kind === 'audio' ? last.range : null,
+    lastRange: last?.kind === 'audio' ? last.range : await findLastSentRange(db, noteId),
   };
 }
 

@@ -16,6 +16,15 @@ function waitForWifiIfAsked(run: JobRun): Promise<void> {
   });
 }
 
+/** Wi-Fi is looked for once the uplink is free, since another note's part can hold it for minutes. */
+async function onUplink<T>(run: JobRun, send: () => Promise<T>): Promise<T> {
+  do {
+    await run.uplink.waitForUnlock();
+    await waitForWifiIfAsked(run);
+  } while (run.uplink.isLocked());
+  return run.uplink.runExclusive(send);
+}
+
 /** Holds one part in memory at a time, and goes on from wherever the server says that it has got to. */
 async function uploadPieces(run: JobRun, pieces: AudioPiece[]): Promise<void> {
   const { context, ai, job, errand, report } = run;
@@ -37,16 +46,15 @@ async function uploadPieces(run: JobRun, pieces: AudioPiece[]): Promise<void> {
     const bytes = await withReader(context.files, pieces[part.file]!.path, (file) =>
       file.read(part.offset, part.length),
     );
-    const reply = await untilAnswered(run, async () => {
-      await waitForWifiIfAsked(run);
-      return run.uplink.runExclusive(() =>
+    const reply = await untilAnswered(run, () =>
+      onUplink(run, () =>
         attemptSending(
           run,
           () => ai.uploadAudio(job.ownerUid, query, bytes, errand.signal),
           ({ nextPart }) => bytesBefore(nextPart),
         ),
-      );
-    });
+      ),
+    );
     next = reply.nextPart;
     await advance(run, { state: 'uploading', nextPart: next });
   }

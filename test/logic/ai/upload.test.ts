@@ -1,6 +1,9 @@
+import { delay } from 'es-toolkit';
 import { listSendings } from '../../../app/db/aiSendings';
+import { insertNote } from '../../../app/db/notes';
 import { describeOutgoing } from '../../../app/workflows/ai/outgoing';
 import { UPLOAD_PART_BYTES } from '../../../core/jobs/contract';
+import { PROCESSING } from '../../support/fakes/scriptedCloud';
 import { audioPhone, pass } from './queuePhone';
 
 const THREE_PARTS = [2 * UPLOAD_PART_BYTES + 1000];
@@ -99,6 +102,50 @@ test('audio past 120 minutes is refused before upload, while a part of it goes w
   expect((await describeOutgoing(phone, phone.db, phone.id)).lastRange).toEqual({
     startSec: 1200,
     endSec: 4000,
+  });
+});
+
+test('after Cancel, the next choice still starts from the part that was sent', async () => {
+  const phone = await audioPhone([3000, 2000]);
+  const range = { startSec: 600, endSec: 1200 };
+  phone.server.reply = PROCESSING;
+  await phone.confirm(range);
+  await pass();
+  await phone.queue.cancel(phone.id);
+  await pass();
+  expect((await describeOutgoing(phone, phone.db, phone.id)).lastRange).toEqual(range);
+});
+
+describe('while another note’s part is on its way', () => {
+  async function waitingItsTurn() {
+    const phone = await audioPhone([3000]);
+    await phone.preferences.change({ uploadOnWifiOnly: true });
+    const { id, ...fields } = await phone.note();
+    const second = await insertNote(phone.db, fields, phone.clock.now());
+    phone.server.before = (name) => name === 'uploadAudio' && delay(5000);
+    await phone.confirm();
+    await pass();
+    await phone.queue.enqueue(await describeOutgoing(phone, phone.db, second.id));
+    await pass();
+    return [phone, second];
+  }
+
+  test('audio that is cancelled is not listed as sent', async () => {
+    const [phone, second] = await waitingItsTurn();
+    await phone.queue.cancel(second.id);
+    await pass(60_000);
+    expect(await listSendings(phone.db)).toMatchObject([{ noteId: phone.id }]);
+  });
+
+  test('audio for Wi-Fi only does not go if Wi-Fi is lost meanwhile', async () => {
+    const [phone] = await waitingItsTurn();
+    phone.connect('other');
+    await pass(60_000);
+    expect([phone.partsSent(), phone.activity().hold]).toEqual([[0], 'wifi']);
+
+    phone.connect('wifi');
+    await pass(60_000);
+    expect(phone.server.charges).toHaveLength(2);
   });
 });
 
