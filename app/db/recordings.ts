@@ -21,6 +21,10 @@ export async function listSegments(db: Db, noteId?: string): Promise<SegmentRow[
     .orderBy(recordingSegments.position);
 }
 
+/** Those that are yet to be repackaged as their note's audio. */
+export const listUnsavedSegments = async (db: Db, noteId?: string): Promise<SegmentRow[]> =>
+  (await listSegments(db, noteId)).filter(({ kind }) => kind !== 'damaged');
+
 export async function changeSegment(
   db: Db,
   id: string,

@@ -4,6 +4,7 @@ import { UserError } from '../../core/userError';
 import type { Db } from '../db/db';
 import { markDiscarded } from '../db/discardedFiles';
 import { changeNote, findNote } from '../db/notes';
+import { deleteSegment, listUnsavedSegments } from '../db/recordings';
 import { type AudioNote, databaseSize, listAudioNotes, listPhotoUris } from '../db/storage';
 import type { Context } from './context';
 import { sweepDiscarded } from './sweep';
@@ -45,16 +46,16 @@ export async function removeAudio(
 ): Promise<void> {
   await context.library.transaction(async (tx) => {
     const note = await findNote(tx, noteId);
-    if (!note) return;
+    if (!note?.audioUri) return;
     if (awaitsResult(note.status)) {
       throw new UserError(
         'This audio is being processed. Wait for that to finish, or cancel it in the note.',
       );
     }
-    await markDiscarded(
-      tx,
-      audioPartsOf(note).map(({ uri }) => uri),
-    );
+    // Takes that await repackaging would otherwise be recovered at the next launch.
+    const takes = await listUnsavedSegments(tx, noteId);
+    for (const { id } of takes) await deleteSegment(tx, id);
+    await markDiscarded(tx, [...audioPartsOf(note).map(({ uri }) => uri), ...takes.map(({ path }) => path)]);
     await changeNote(tx, noteId, { audioUri: null, audioParts: null }, context.clock.now());
   });
   await sweepDiscarded(context);

@@ -1,6 +1,6 @@
 import { describeAudio } from '../../../core/audio/describeAudio';
 import { isMp4 } from '../../../core/audio/readM4a';
-import { listSegments } from '../../db/recordings';
+import { listUnsavedSegments } from '../../db/recordings';
 import type { Measurement } from '../../ports/audioCutter';
 import type { FileStore } from '../../ports/fileStore';
 import { withReader } from '../../ports/withReader';
@@ -61,7 +61,7 @@ export async function readSegments(
   noteId: string,
 ): Promise<Segment[]> {
   const { library, files } = context;
-  const rows = (await listSegments(library.db, noteId)).filter(({ kind }) => kind !== 'damaged');
+  const rows = await listUnsavedSegments(library.db, noteId);
   const segments: Segment[] = [];
   for (const row of rows.reverse()) {
     const path = await locateSegment(files, row);

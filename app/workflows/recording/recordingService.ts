@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import { awaitsResult } from '../../../core/notes/status';
 import { UserError } from '../../../core/userError';
+import { findNote } from '../../db/notes';
 import { listSegments, saveRemark } from '../../db/recordings';
 import type { Context, Service } from '../context';
 import { finishRecording } from './finishRecording';
@@ -22,6 +24,8 @@ export interface RecordingService extends Service, RecordingStores {
   saveAgain(noteId: string): Promise<void>;
   /** Call before deleting notes: ends the recording of any of them, and removes audio not yet saved to them. */
   discard(noteIds: string[]): Promise<void>;
+  /** Resolves once no recording is being saved or recovered. */
+  settled(): Promise<void>;
 }
 
 const STORAGE_FULL = 'Storage is full. Recording has stopped, and what was recorded is kept.';
@@ -95,7 +99,10 @@ export function createRecordingService(context: Context): RecordingService {
   }
 
   async function saveAgain(noteId: string): Promise<void> {
-    if (store.getState().noteId === noteId) return;
+    const note = await findNote(library.db, noteId);
+    if (!note || store.getState().noteId === noteId) return;
+    if (awaitsResult(note.status))
+      throw new UserError('This audio is being processed. Finish saving when that is done.');
     const finished = await finishRecording(context, noteId).catch(console.warn);
     if (!finished?.isRepackaged)
       throw new UserError('There still isn’t room. Free more space, then try again.');
@@ -122,6 +129,7 @@ export function createRecordingService(context: Context): RecordingService {
     audioSec: () => (store.getState().noteId === null ? null : takes.audioSec()),
     saveAgain: inTurn(saveAgain),
     discard: inTurn(discard),
+    settled: () => queue.waitForUnlock(),
     launch: inTurn(launch),
     shutDown: inTurn(release),
   };

@@ -2,7 +2,7 @@ import { formatAudioTime } from '../../../core/audioTime';
 import { awaitsResult } from '../../../core/notes/status';
 import { listDiscarded } from '../../db/discardedFiles';
 import { findNote } from '../../db/notes';
-import { listSegments, saveRemark } from '../../db/recordings';
+import { listSegments, listUnsavedSegments, saveRemark } from '../../db/recordings';
 import { TAKE_FOLDERS } from '../../ports/recorder';
 import type { Context } from '../context';
 import { finishRecording } from './finishRecording';
@@ -37,7 +37,7 @@ async function recover(context: Context, noteId: string): Promise<void> {
 /** Finishes what a kill or a full phone left unfinished. One that fails does not hold up the others. */
 export async function recoverRecordings(context: Context): Promise<void> {
   await adoptStrayTakes(context).catch(console.warn);
-  const unsaved = (await listSegments(context.library.db)).filter(({ kind }) => kind !== 'damaged');
+  const unsaved = await listUnsavedSegments(context.library.db);
   for (const noteId of new Set(unsaved.map((segment) => segment.noteId))) {
     await recover(context, noteId).catch((error) =>
       context.notices.showFailure(

@@ -1,9 +1,10 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { findNote } from '../../../app/db/notes';
+import { changeNote, findNote } from '../../../app/db/notes';
 import { listRemarks, listSegments } from '../../../app/db/recordings';
 import { notes } from '../../../app/db/schema';
 import { deleteNotes } from '../../../app/workflows/deleteNotes';
+import { removeAudio } from '../../../app/workflows/storage';
 import { payloadIn, payloadOf, toneFrames } from '../../support/adts';
 import { decodedSeconds } from '../../support/audio';
 import { memoryMediaStore } from '../../support/fakes/mediaStore';
@@ -243,6 +244,34 @@ describe('full storage', () => {
     world.kill();
     await world.launch();
     expect(world.storedFiles()).toEqual([expect.stringMatching(/\.m4a$/)]);
+  });
+
+  async function savedAsRecorded() {
+    const recorded = await recordFor(4, { platform: 'ios' });
+    phone.recorder.beginCall();
+    await recorded.world.pass(1);
+    recorded.world.freeBytes = 50_000;
+    await recorded.recording.stop();
+    recorded.world.freeBytes = PLENTY;
+    return recorded;
+  }
+
+  test('leaves takes that Finish saving does not pull from under an upload', async () => {
+    const { world, recording, noteId } = await savedAsRecorded();
+    await changeNote(world.app.library.db, noteId, { status: 'processing' }, new Date());
+    const before = world.storedFiles();
+
+    await expect(recording.saveAgain(noteId)).rejects.toThrow('being processed');
+    expect(world.storedFiles()).toEqual(before);
+  });
+
+  test('leaves takes that go for good when the audio is removed', async () => {
+    const { world, noteId, note } = await savedAsRecorded();
+    await removeAudio(world.app, noteId);
+    world.kill();
+    await world.launch();
+
+    expect([(await note()).audioUri, world.storedFiles()]).toEqual([null, []]);
   });
 
   test('refuses to start', async () => {
