@@ -8,18 +8,23 @@ type SweepContext = Pick<Context, 'library' | 'media'>;
 
 const sweeps = new WeakMap<Library, Mutex>();
 
+/** A file that will not go stays listed for the next sweep, and holds up no other. */
+async function removeDiscarded({ library, media }: SweepContext): Promise<void> {
+  for (const uri of await listDiscarded(library.db)) {
+    try {
+      await media.remove(uri);
+      await unmarkDiscarded(library.db, uri);
+    } catch (error) {
+      console.warn(error);
+    }
+  }
+}
+
 /** Holds back every sweep until `work` has ended, well or badly, and then sweeps. */
-export function sweepAfter<T>({ library, media }: SweepContext, work: () => Promise<T>): Promise<T> {
-  const sweep = sweeps.get(library) ?? new Mutex();
-  sweeps.set(library, sweep);
-  return sweep.runExclusive(() =>
-    work().finally(async () => {
-      for (const uri of await listDiscarded(library.db)) {
-        await media.remove(uri);
-        await unmarkDiscarded(library.db, uri);
-      }
-    }),
-  );
+export function sweepAfter<T>(context: SweepContext, work: () => Promise<T>): Promise<T> {
+  const sweep = sweeps.get(context.library) ?? new Mutex();
+  sweeps.set(context.library, sweep);
+  return sweep.runExclusive(() => work().finally(() => removeDiscarded(context)));
 }
 
 /** Removes the files whose rows are gone. What a kill leaves undone, the next launch finishes. */

@@ -9,12 +9,14 @@ import { restoreBackup } from './restoreBackup';
 import { type BackupOptions, writeBackup } from './writeBackup';
 
 const ZIP = 'application/zip';
+const NAME_START = 'Sundayleaf-';
 
 /** Providers label a zip in several ways, and some not at all. */
 const PICKED_TYPES = [ZIP, 'application/x-zip-compressed', 'application/octet-stream'];
 
 /** An open recording has no audio file yet, and must not wait on the database behind a long restore. */
 async function settle({ recording, drafts }: Services): Promise<void> {
+  await recording.settled();
   if (recording.store.getState().noteId) throw new UserError('Finish the recording first.');
   await drafts.flush();
 }
@@ -22,10 +24,13 @@ async function settle({ recording, drafts }: Services): Promise<void> {
 /** Makes a backup and offers it through the share sheet. */
 export async function shareBackup(services: Services, options: BackupOptions): Promise<void> {
   const { files, sharing, preferences, clock } = services;
-  const name = `Sundayleaf-${localDateOf(clock.now())}.zip`;
+  const name = `${NAME_START}${localDateOf(clock.now())}.zip`;
   const path = `${TEMP_FOLDER}/${name}`;
   await settle(services);
-  await files.remove(path);
+  // The last one was left for the app that received it, and is as large as the library.
+  for (const earlier of await files.list(TEMP_FOLDER)) {
+    if (earlier.startsWith(`${TEMP_FOLDER}/${NAME_START}`)) await files.remove(earlier);
+  }
   let manifest: Manifest;
   try {
     manifest = await writeBackup(services, path, options);

@@ -1,8 +1,9 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { pathToFileURL } from 'node:url';
 import fc from 'fast-check';
-import { markDiscarded } from '../../../app/db/discardedFiles';
+import { listDiscarded, markDiscarded } from '../../../app/db/discardedFiles';
 import { addFolder } from '../../../app/db/folders';
 import { recordingSegments } from '../../../app/db/schema';
 import { streakOn } from '../../../app/db/streak';
@@ -166,6 +167,52 @@ test('with too little room, no backup is begun or counted', async () => {
 
   await expect(backUp(services)).rejects.toThrow(/needs about .* or leave out audio and photos/);
   expect(services.preferences.store.getState().lastBackupAt).toBeNull();
+});
+
+test('a backup takes the place of the last one on the phone', async () => {
+  const services = await launchServices();
+  await backUp(services);
+  services.clock.advance(DAY_MS);
+  await backUp(services);
+
+  expect(await services.files.list('tmp')).toEqual(['tmp/Sundayleaf-2027-01-11.zip']);
+});
+
+test('a backup waits for a recording that is being recovered', async () => {
+  const services = await launchServices();
+  await services.recording.start();
+  await services.recorder.capture(2);
+  await services.recording.shutDown();
+  const { join: joinTakes } = services.audioCutter;
+  const joining = new Promise((resolve) => {
+    services.audioCutter.join = (paths) => new Promise((done) => resolve(() => done(joinTakes(paths))));
+  });
+  void services.recording.launch();
+  const finishJoining = await joining;
+  const opened = jest.spyOn(services.files, 'openWriter');
+
+  const backup = backUp(services);
+  await setImmediate();
+  const openedEarly = opened.mock.calls.flat();
+  finishJoining();
+  const newPhone = await testContext();
+  await restoreBackup(newPhone, await backup);
+
+  expect(openedEarly).toEqual([]);
+  expect(await libraryState(newPhone)).toEqual(await libraryState(services));
+});
+
+test('a file that cannot be removed neither fails a restore nor keeps others from being swept', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const services = await launchServices();
+  const { id, audioUri } = await addFullNote(services);
+  const backup = await backUp(services);
+  await markDiscarded(services.library.db, ['media']);
+
+  await removeAudio(services, id);
+  expect(await services.media.exists(audioUri)).toBe(false);
+  await restoreBackup(services, backup);
+  expect(await listDiscarded(services.library.db)).toEqual(['media']);
 });
 
 test('deleting all local data leaves no row, word, file, preference or reminder', async () => {

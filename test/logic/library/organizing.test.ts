@@ -165,8 +165,10 @@ describe('deleting notes', () => {
     const ports = testPorts();
     const services = await launchServices(ports);
     const files = await addWithMedia(services, 'gone');
-    jest.spyOn(ports.media, 'remove').mockRejectedValueOnce(new Error('killed'));
-    await expect(deleteNotes(services, ['gone'])).rejects.toThrow('killed');
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(ports.media, 'remove').mockRejectedValueOnce(new Error('busy'));
+    await deleteNotes(services, ['gone']);
+    expect(await files()).toContain(true);
     await services.shutDown();
 
     await launchServices(ports);
