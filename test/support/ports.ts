@@ -1,10 +1,11 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
 import { createAudioCutter } from '../../app/adapters/audioCutter';
 import { createMediaStore } from '../../app/adapters/mediaStore';
 import { openContext } from '../../app/workflows/context';
-import { createNodeDatabases } from '../../dev/node/databases';
+import { connectTo } from '../../dev/node/databases';
 import { createNodeFileStore } from '../../dev/node/fileStore';
 import { memoryStorage } from '../../dev/node/storage';
 import { fakeClock, fakeDevice } from './fakes/device';
@@ -31,12 +32,21 @@ export function tempFolder() {
   return folder;
 }
 
+async function openForTest(file, options?) {
+  const database = new Sqlite(file, options);
+  afterTest(() => database.close());
+  return connectTo(database);
+}
+
 /** A phone with real SQLite and real files. Opening the same ports again is a restart. */
 export function testPorts({ root = tempFolder(), ...overrides } = {}) {
   const files = overrides.files ?? createNodeFileStore(root);
   return {
     root,
-    databases: createNodeDatabases(join(root, 'library.db')),
+    databases: {
+      openLibrary: () => openForTest(join(root, 'library.db')),
+      openBundled: () => openForTest('generated/bundled.db', { readonly: true }),
+    },
     files,
     media: createMediaStore(files),
     storage: memoryStorage(),
