@@ -23,6 +23,10 @@ const MARGIN_BYTES = 2 * 1024 * 1024;
 const isAudible = ({ durationSec }: Segment): boolean => durationSec > 0;
 const lengthOf = (parts: { durationSec: number }[]): number => sumBy(parts, (part) => part.durationSec);
 
+/** Its file holds sound that repackaging would leave out. */
+const mustBeKept = (segment: Segment): boolean =>
+  segment.isDamaged || (isAudible(segment) && !segment.encoding);
+
 async function giveAudio(tx: Db, noteId: string, parts: AudioPart[], now: Date): Promise<void> {
   const [first, second] = parts;
   if (!first) return;
@@ -54,36 +58,32 @@ async function saveJoined({ audioCutter, media, files }: Needs, run: Segment[]):
   }
 }
 
-async function saveRepackaged(context: Needs, noteId: string, segments: Segment[]): Promise<void> {
-  const { library, files, media, clock } = context;
-  const keptPaths = new Map<Segment, string>();
-  for (const segment of segments) {
-    if (segment.isDamaged || (isAudible(segment) && !segment.encoding)) {
-      keptPaths.set(segment, await keepSegment(files, segment));
-    }
-  }
-  const pathOf = (segment: Segment): string => keptPaths.get(segment) ?? segment.path;
+async function retire(tx: Db, segment: Segment): Promise<void> {
+  const { id, path, isDamaged } = segment;
+  await (isDamaged ? changeSegment(tx, id, { kind: 'damaged', path }) : deleteSegment(tx, id));
+  if (!mustBeKept(segment)) await markDiscarded(tx, [path]);
+}
 
-  const joinedUris: string[] = [];
+async function saveRepackaged(context: Needs, noteId: string, found: Segment[]): Promise<void> {
+  const { library, files, media, clock } = context;
+  const segments: Segment[] = [];
+  for (const segment of found) {
+    segments.push(mustBeKept(segment) ? { ...segment, path: await keepSegment(files, segment) } : segment);
+  }
+
+  const parts: AudioPart[] = [];
   try {
-    const parts: AudioPart[] = [];
-    for (const run of runsOf(segments.filter(isAudible).map((each) => ({ ...each, path: pathOf(each) })))) {
+    for (const run of runsOf(segments.filter(isAudible))) {
       const [{ encoding, path, durationSec }] = run;
-      const part = encoding ? await saveJoined(context, run) : { uri: path, durationSec };
-      if (encoding) joinedUris.push(part.uri);
-      parts.push(part);
+      parts.push(encoding ? await saveJoined(context, run) : { uri: path, durationSec });
     }
     await library.transaction(async (tx) => {
       await giveAudio(tx, noteId, parts, clock.now());
-      for (const segment of segments) {
-        if (segment.isDamaged)
-          await changeSegment(tx, segment.id, { kind: 'damaged', path: pathOf(segment) });
-        else await deleteSegment(tx, segment.id);
-        if (!keptPaths.has(segment)) await markDiscarded(tx, [segment.path]);
-      }
+      for (const segment of segments) await retire(tx, segment);
     });
   } catch (error) {
-    for (const uri of joinedUris) await media.remove(uri);
+    const joined = parts.filter(({ uri }) => !segments.some(({ path }) => path === uri));
+    for (const { uri } of joined) await media.remove(uri);
     throw error;
   }
 }
