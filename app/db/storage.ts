@@ -1,12 +1,10 @@
-import { is, isNotNull, sql } from 'drizzle-orm';
-import { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { isNotNull, sql } from 'drizzle-orm';
 import type { NoteAudio } from '../../core/notes/note';
 import type { Db } from './db';
-import * as schema from './schema';
+import { attachments, discardedFiles, type Note, notes } from './schema';
+import { allTables } from './tableUse';
 
-const { attachments, discardedFiles, notes } = schema;
-
-export type AudioNote = NoteAudio & Pick<schema.Note, 'id' | 'title' | 'createdAt'>;
+export type AudioNote = NoteAudio & Pick<Note, 'id' | 'title' | 'createdAt'>;
 
 export function listAudioNotes(db: Db): Promise<AudioNote[]> {
   const { id, title, createdAt, audioUri, audioParts, durationSec } = notes;
@@ -29,9 +27,7 @@ export async function databaseSize(db: Db): Promise<number> {
 
 /** Empties every table but the list of files still to be swept. */
 export async function deleteAllRows(tx: Db): Promise<void> {
-  for (const table of Object.values<unknown>(schema)) {
-    if (is(table, SQLiteTable) && table !== discardedFiles) await tx.delete(table);
-  }
+  for (const table of allTables()) if (table !== discardedFiles) await tx.delete(table);
 }
 
 /** Deleted text lingers in free pages and in the journal until both are rewritten. */

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { messageFor } from '../../core/userError';
+import { logFailure } from './logFailure';
 
 export interface Notice {
   id: number;
@@ -25,8 +26,7 @@ export function createNotices(): Notices {
     store,
     show,
     showFailure(error, fallback) {
-      // A failed query's own message holds the user's text; its cause does not.
-      console.warn(error instanceof Error ? (error.cause ?? error) : error);
+      logFailure(error);
       show(messageFor(error, fallback));
     },
     dismiss: () => store.setState({ current: null }),

@@ -1,7 +1,7 @@
 import { type AccountService, createAccountService } from './account/accountService';
 import { type AiQueue, createAiQueue } from './ai/aiQueue';
 import { type Context, openContext, type Service } from './context';
-import { createNoteIndexer, type NoteIndexer } from './noteIndex/noteIndexer';
+import { createNoteIndexer } from './noteIndex/noteIndexer';
 import { createPhotoService, type PhotoService } from './photos/photoService';
 import { createPlaybackService, type PlaybackService } from './playback/playbackService';
 import { createRecordingService, type RecordingService } from './recording/recordingService';
@@ -19,7 +19,7 @@ export interface Services extends Context, Service {
   writtenNotes: WrittenNotes;
   account: AccountService;
   aiQueue: AiQueue;
-  noteIndexer: NoteIndexer;
+  noteIndexer: Service;
   reminder: ReminderService;
 }
 

@@ -12,9 +12,9 @@ import {
   recordingSegments,
   reflectionDays,
 } from '../../app/db/schema';
-import { withWriter } from '../../app/ports/withWriter';
 import { jobResultSchema } from '../../core/jobs/result';
 import { localDateOf } from '../../core/localDate';
+import { saveMedia } from './sermons';
 
 export const john = (verseStart, verseEnd = verseStart) => ({
   book: 'JHN',
@@ -22,12 +22,6 @@ export const john = (verseStart, verseEnd = verseStart) => ({
   verseStart,
   verseEnd,
 });
-
-async function saveMedia({ files, media }, kind, content) {
-  const path = kind === 'audio' ? 'tmp/new.m4a' : 'tmp/new.jpg';
-  await withWriter(files, path, (writer) => writer.write(Buffer.from(content)));
-  return media.save(kind, path);
-}
 
 /** A processed sermon with a row in every table that belongs to a note. */
 export async function addFullNote(

@@ -1,5 +1,6 @@
 import { insertNote } from '../../app/db/notes';
 import { aiResults, attachments, flashcards } from '../../app/db/schema';
+import { withWriter } from '../../app/ports/withWriter';
 
 /** Adds a note with any of its other parts, and gives its id. `spoken` is a transcript as `{ startSec: text }`. */
 export async function addSermon(db, sermon) {
@@ -26,11 +27,9 @@ export async function addSermon(db, sermon) {
   return noteId;
 }
 
-export async function saveMedia({ files, media }, kind, bytes) {
+export async function saveMedia({ files, media }, kind, content) {
   const path = `tmp/new.${kind === 'photo' ? 'jpg' : 'm4a'}`;
-  const writer = await files.openWriter(path);
-  await writer.write(bytes);
-  await writer.close();
+  await withWriter(files, path, (writer) => writer.write(Buffer.from(content)));
   return media.save(kind, path);
 }
 

@@ -7,14 +7,13 @@ import type { Library } from '../../db/library';
 import { listStaleParts, replaceIndexedPart } from '../../db/noteIndex';
 import type { Unsubscribe } from '../../ports/device';
 import type { Context, Service } from '../context';
+import { logFailure } from '../logFailure';
 import { referencesInPart } from './partReferences';
 
 const SOURCE_TABLES = ['notes', 'ai_results', 'attachments', 'flashcards'];
 /** Screens share the library's queue, and wait for at most one batch. */
 const NOTES_PER_BATCH = 5;
 const QUIET_MS = 2000;
-
-export type NoteIndexer = Service;
 
 /** False when nothing was stale. */
 async function indexBatch(tx: Db): Promise<boolean> {
@@ -32,13 +31,13 @@ export async function indexStaleNotes(library: Library, isWanted: () => boolean 
   while (isWanted() && (await library.transaction(indexBatch)));
 }
 
-export function createNoteIndexer({ library }: Pick<Context, 'library'>): NoteIndexer {
+export function createNoteIndexer({ library }: Pick<Context, 'library'>): Service {
   const turns = new Mutex();
   let stopListening: Unsubscribe | null = null;
 
   // What fails stays marked, and the next change or launch tries it again.
   const catchUp = (): Promise<void> =>
-    turns.runExclusive(() => indexStaleNotes(library, () => stopListening !== null)).catch(warn);
+    turns.runExclusive(() => indexStaleNotes(library, () => stopListening !== null)).catch(logFailure);
   const catchUpWhenQuiet = debounce(catchUp, QUIET_MS);
 
   return {
@@ -56,6 +55,3 @@ export function createNoteIndexer({ library }: Pick<Context, 'library'>): NoteIn
     },
   };
 }
-
-/** A failed query's own message holds the user's text; its cause does not. */
-const warn = (error: Error): void => console.warn(error.cause ?? error);

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { listUnreadPhotos, savePhotoText } from '../../db/photos';
 import type { Context } from '../context';
+import { logFailure } from '../logFailure';
 import { readPhotoText } from '../scan/readPhotoText';
 
 interface PhotoReader {
@@ -28,7 +29,7 @@ export function createPhotoReader(
   }
 
   return {
-    catchUp: () => queue.runExclusive(readUnread).catch((error: Error) => console.warn(error.cause)),
+    catchUp: () => queue.runExclusive(readUnread).catch(logFailure),
     stop: () => void (stopped = true),
   };
 }

@@ -1,4 +1,3 @@
-import { newId } from '../../../core/ids';
 import { formatRef, type PassageRef } from '../../../core/scripture/passageRef';
 import { insertNote } from '../../db/notes';
 import type { Note } from '../../db/schema';
@@ -9,4 +8,4 @@ export const createScanNote = (
   { library, clock }: Pick<Context, 'library' | 'clock'>,
   scanRef: PassageRef,
 ): Promise<Note> =>
-  insertNote(library.db, { id: newId(), source: 'scan', title: formatRef(scanRef), scanRef }, clock.now());
+  insertNote(library.db, { source: 'scan', title: formatRef(scanRef), scanRef }, clock.now());
