@@ -60,7 +60,13 @@ function endingOf({ hasError, url, mediaServicesDidReset }: RecordingStatus): Ta
 function avoidEarbuds(native: AudioRecorder): void {
   const inputs = native.getAvailableInputs();
   const builtIn = inputs.find(({ type }) => type === 'MicrophoneBuiltIn');
-  if (builtIn && inputs.some(({ type }) => type === 'BluetoothHFP')) native.setInput(builtIn.uid);
+  if (!builtIn || !inputs.some(({ type }) => type === 'BluetoothHFP')) return;
+  try {
+    native.setInput(builtIn.uid);
+  } catch (error) {
+    // A faint recording is better than none.
+    console.warn(error);
+  }
 }
 
 async function prepare({ maxBytes, onEnded }: TakeOptions): Promise<Take> {

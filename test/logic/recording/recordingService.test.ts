@@ -111,13 +111,16 @@ test('without notifications, Android records in the foreground and keeps the scr
   expect(phone.keepsAwake).toBe(false);
 });
 
-test('iOS records through the phone and not through earbuds', async () => {
+test.each([
+  ['the phone and not through earbuds', false, 'phone'],
+  ['earbuds if it may not leave them', true, undefined],
+])('iOS records through %s', async (_, refusesInput, input) => {
   const inputs = [
     { type: 'BluetoothHFP', uid: 'earbuds' },
     { type: 'MicrophoneBuiltIn', uid: 'phone' },
   ];
-  await recordFor(1, { platform: 'ios', inputs });
-  expect(phone.recorder.input).toBe('phone');
+  const { state } = await recordFor(1, { platform: 'ios', inputs, refusesInput });
+  expect([state().phase, phone.recorder.input]).toEqual(['recording', input]);
 });
 
 test('a recorder that never gets ready is given up, with a message and no note', async () => {

@@ -13,6 +13,7 @@ const DEFAULTS = {
   allowsNotifications: true,
   levelDb: -20,
   inputs: [{ type: 'MicrophoneBuiltIn', uid: 'built-in' }],
+  refusesInput: false,
   /** `{ frames, bytes }`: takes are written as MP4, and become this file when they are stopped. */
   mp4: null,
   /** Runs before each asynchronous native call, which it can fail or hold up. */
@@ -122,7 +123,11 @@ class AudioRecorder {
   }
 
   getAvailableInputs = () => phone.inputs;
-  setInput = (uid) => (this.input = uid);
+
+  setInput(uid) {
+    if (phone.refusesInput) throw new Error('The preferred input could not be set.');
+    this.input = uid;
+  }
 
   addListener(name, listener) {
     if (name === 'recordingStatusUpdate') this.#listeners.add(listener);
