@@ -4,6 +4,7 @@ import type { Ports } from '../../app/ports';
 import { createBrowserAudioCutter } from './audioCutter';
 import { createBrowserDatabases } from './databases';
 import { createBrowserFileStore } from './fileStore';
+import { keepHiddenScreensLaidOut } from './hiddenScreens';
 import { ignoreInterruptedPlay } from './interruptedPlay';
 import { createBrowserNotifier } from './notifier';
 import { createBrowserRecorder } from './recorder';
@@ -14,6 +15,7 @@ import { download } from './download';
 /** Replaces only the adapters that cannot run in a browser. */
 export function withBrowserStandIns(phone: Ports): Ports {
   ignoreInterruptedPlay();
+  keepHiddenScreensLaidOut();
   const files = createBrowserFileStore();
   return {
     ...phone,

@@ -175,6 +175,24 @@ test('notes are found by speaker, date, reference and a word in a transcript', a
   await expect(shown(page, /^My grandfather kept a lighthouse\.$/)).toBeInViewport();
 });
 
+test('a long Library keeps its place while a note is open', async ({ page }) => {
+  await openLibrary(page, async (db) => {
+    for (let week = 1; week <= 120; week++)
+      await addSermon(db, { title: `Week ${week}`, madeAt: new Date(2024, 0, 7 * week) });
+  });
+  await row(page, 'Week 120').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(row(page, 'Week 1')).toBeInViewport({ ratio: 0.98, timeout: 200 });
+  }).toPass({ intervals: [50] });
+
+  await row(page, 'Week 3').click();
+  await expect(field(page, 'Your notes')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(row(page, 'Week 3')).toBeInViewport();
+  expect(await page.getByTestId('listed-note').count()).toBeLessThan(60);
+});
+
 test('a note is shared offline and signed out, with only the chosen parts', async ({ page, context }) => {
   await openLibrary(page, async (db, seed) =>
     addSermon(db, {
