@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../../core/plural';
 import { Text } from '../../components/text';
 import { SPACE, TARGET } from '../../constants/layout';
 import { layout } from '../../styles';
@@ -15,7 +16,7 @@ export const ListHeading = ({ title, count, children }: Props): ReactElement => 
   <View style={[layout.wrap, styles.line]}>
     <Text variant="subtitle" role="heading">
       {title}
-      {count > 0 && <Text tone="hint">{`  ${count.toLocaleString('en-US')}`}</Text>}
+      {count > 0 && <Text tone="hint">{`  ${formatCount(count)}`}</Text>}
     </Text>
     {children}
   </View>
