@@ -40,11 +40,7 @@ export async function carryOutJob(run: JobRun): Promise<void> {
   await holdWhile(run, 'later', ({ notBefore }) => (notBefore ?? 0) - clock.now().getTime());
   const remoteId = run.job.remoteId ?? (await send(run));
   await advance(run, { state: 'processing', remoteId });
-  const result = await checkQuotations(
-    run.context,
-    await awaitResult(run, remoteId),
-    textOf(run.job.request),
-  );
+  const result = await checkQuotations(run.context, await awaitResult(run, remoteId), run.job.request);
   await library.transaction((tx) => finishJob(tx, run.job.id, result, clock.now()));
 }
 

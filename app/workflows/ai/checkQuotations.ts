@@ -5,7 +5,9 @@ import { findReferences } from '../../../core/scripture/findReferences';
 import type { PassageRef } from '../../../core/scripture/passageRef';
 import { otherTranslation } from '../../../core/scripture/translations';
 import { readPassageText } from '../../db/bible';
+import type { JobRequest } from '../../db/schema';
 import type { Context } from '../context';
+import { textOf } from './outgoing';
 
 type Bible = Pick<Context, 'bundled' | 'preferences'>;
 type Card = JobResult['flashcards'][number];
@@ -33,13 +35,23 @@ async function trueAnswer(bible: Bible, { front, back }: Card): Promise<string> 
  * Keeps a model's memory from passing for Scripture. A quotation is marked unless it is in the source, or in a
  * passage named beside it; where none is named, any of the note's will do. The server has no Bible to check against.
  */
-export async function checkQuotations(bible: Bible, result: JobResult, sentText: string): Promise<JobResult> {
-  const source = once(() => wording([sentText, ...result.transcript.map(({ text }) => text)].join(' ')));
+export async function checkQuotations(
+  bible: Bible,
+  result: JobResult,
+  request: JobRequest,
+): Promise<JobResult> {
+  const source = once(() =>
+    wording([textOf(request), ...result.transcript.map(({ text }) => text)].join(' ')),
+  );
 
   async function checked(text: string, setting = text): Promise<string> {
-    const strays = quotationsIn(text).filter((quotation) => !isQuotedFrom([source()], quotation));
-    if (strays.length === 0) return text;
+    const quotations = quotationsIn(text);
+    if (quotations.length === 0) return text;
     const named = passagesIn(setting);
+    // People ask about sayings that are not in the Bible, so a question cannot vouch for a passage's words.
+    const vouching = request.kind === 'question' && named.length > 0 ? [] : [source()];
+    const strays = quotations.filter((quotation) => !isQuotedFrom(vouching, quotation));
+    if (strays.length === 0) return text;
     const passages = (await readEach(bible, named.length > 0 ? named : result.references)).map(wording);
     return markUnverified(
       text,

@@ -27,6 +27,7 @@ test.each([
   'David sings, "The LORD is my shepherd; I shall not want."',
   'The preacher’s refrain is “grace always gets there first.”',
   '“This too shall pass” is not in the Bible.',
+  'Yes: Proverbs 3:5 says, “This too shall pass.”^',
   'The word means “unearned favor.”',
   "'Tis the disciples that didn't see what God's love does.",
 ])('a quotation is marked only when neither the source nor its passage has it: %s', async (text) => {
