@@ -21,9 +21,11 @@ export async function listSegments(db: Db, noteId?: string): Promise<SegmentRow[
     .orderBy(recordingSegments.position);
 }
 
-/** Those that are yet to be repackaged as their note's audio. */
+/** It is yet to be repackaged as its note's audio. */
+export const isUnsaved = ({ kind }: SegmentRow): boolean => kind === 'take' || kind === 'copy';
+
 export const listUnsavedSegments = async (db: Db, noteId?: string): Promise<SegmentRow[]> =>
-  (await listSegments(db, noteId)).filter(({ kind }) => kind !== 'damaged');
+  (await listSegments(db, noteId)).filter(isUnsaved);
 
 export async function changeSegment(
   db: Db,

@@ -4,7 +4,7 @@ import { UserError } from '../../core/userError';
 import type { Db } from '../db/db';
 import { markDiscarded } from '../db/discardedFiles';
 import { changeNote, findNote } from '../db/notes';
-import { deleteSegment, listUnsavedSegments } from '../db/recordings';
+import { deleteSegment, listSegments } from '../db/recordings';
 import { type AudioNote, databaseSize, listAudioNotes, listPhotoUris } from '../db/storage';
 import type { Context } from './context';
 import { sweepDiscarded } from './sweep';
@@ -52,8 +52,8 @@ export async function removeAudio(
         'This audio is being processed. Wait for that to finish, or cancel it in the note.',
       );
     }
-    // Takes that await repackaging would otherwise be recovered at the next launch.
-    const takes = await listUnsavedSegments(tx, noteId);
+    // Its takes hold the same sound, and would bring it back at the next launch.
+    const takes = (await listSegments(tx, noteId)).filter(({ kind }) => kind !== 'damaged');
     for (const { id } of takes) await deleteSegment(tx, id);
     await markDiscarded(tx, [...audioPartsOf(note).map(({ uri }) => uri), ...takes.map(({ path }) => path)]);
     await changeNote(tx, noteId, { audioUri: null, audioParts: null }, context.clock.now());

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, ne, eq } from 'drizzle-orm';
 import { awaitsResult } from '../../../core/notes/status';
 import { findAiResult } from '../aiResults';
 import { listAudioMarks } from '../audioMarks';
@@ -46,6 +46,9 @@ export async function readNoteRecord(db: Db, id: string): Promise<NoteRecord | n
     playbackPositions: await db.select().from(playbackPositions).where(eq(playbackPositions.noteId, id)),
     flashcards: await listCards(db, id),
     recordingRemarks: await db.select().from(recordingRemarks).where(eq(recordingRemarks.noteId, id)),
-    recordingSegments: await db.select().from(recordingSegments).where(eq(recordingSegments.noteId, id)),
+    recordingSegments: await db
+      .select()
+      .from(recordingSegments)
+      .where(and(eq(recordingSegments.noteId, id), ne(recordingSegments.kind, 'spare'))),
   };
 }

@@ -13,8 +13,9 @@ export const recordingSegments = sqliteTable(
     /**
      * A `copy` was set aside during a call, in case the system starts the take's file afresh.
      * A `damaged` one could not be read in full, and is kept until the user lets it go.
+     * A `spare` is in the note's audio already, and is kept until the next launch in case of a power cut.
      */
-    kind: text({ enum: ['take', 'copy', 'damaged'] }).notNull(),
+    kind: text({ enum: ['take', 'copy', 'damaged', 'spare'] }).notNull(),
   },
   (table) => [index('recording_segments_by_note').on(table.noteId)],
 );

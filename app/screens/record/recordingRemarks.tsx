@@ -3,7 +3,7 @@ import { formatAudioTime } from '../../../core/audioTime';
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
 import { ConfirmDialog } from '../../components/dialog';
-import { deleteRemarks, listRemarks, listSegments } from '../../db/recordings';
+import { deleteRemarks, isUnsaved, listRemarks, listSegments } from '../../db/recordings';
 import type { RecordingRemark, SegmentRow } from '../../db/schema';
 import { useLibraryQuery } from '../../store/queries';
 import { useRecordingNoteId } from '../../store/recording';
@@ -73,7 +73,7 @@ export function RecordingRemarks({ noteId }: { noteId: string }): ReactElement |
           <Button kind="text" label="Dismiss" onPress={dismiss.run} />
         </Banner>
       )}
-      {segments.length > damaged.length && (
+      {segments.some(isUnsaved) && (
         <Banner
           kind="problem"
           message="This recording is kept, but there wasn’t room to finish saving it, so skipping through it may not work. Free some space, then finish saving."

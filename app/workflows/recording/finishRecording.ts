@@ -20,6 +20,9 @@ export interface Finished {
 /** Beyond the second copy, so that the library can still be written. */
 const MARGIN_BYTES = 2 * 1024 * 1024;
 
+/** With less free space, the next recording needs the room more than this one needs spares. */
+const ROOM_FOR_SPARES_BYTES = 100 * 1024 * 1024;
+
 const isAudible = ({ durationSec }: Segment): boolean => durationSec > 0;
 const lengthOf = (parts: { durationSec: number }[]): number => sumBy(parts, (part) => part.durationSec);
 
@@ -58,8 +61,9 @@ async function saveJoined({ audioCutter, media, files }: Needs, run: Segment[]):
   }
 }
 
-async function retire(tx: Db, segment: Segment): Promise<void> {
+async function retire(tx: Db, segment: Segment, { spared }: { spared: boolean }): Promise<void> {
   const { id, path, isDamaged } = segment;
+  if (spared && isAudible(segment)) return changeSegment(tx, id, { kind: 'spare', path });
   await (isDamaged ? changeSegment(tx, id, { kind: 'damaged', path }) : deleteSegment(tx, id));
   if (!mustBeKept(segment)) await markDiscarded(tx, [path]);
 }
@@ -77,9 +81,11 @@ async function saveRepackaged(context: Needs, noteId: string, found: Segment[]):
       const [{ encoding, path, durationSec }] = run;
       parts.push(encoding ? await saveJoined(context, run) : { uri: path, durationSec });
     }
+    const spared =
+      parts.length === 1 && !segments.some(mustBeKept) && (await files.freeBytes()) >= ROOM_FOR_SPARES_BYTES;
     await library.transaction(async (tx) => {
       await giveAudio(tx, noteId, parts, clock.now());
-      for (const segment of segments) await retire(tx, segment);
+      for (const segment of segments) await retire(tx, segment, { spared });
     });
   } catch (error) {
     const joined = parts.filter(({ uri }) => !segments.some(({ path }) => path === uri));

@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { finishRecording } from './finishRecording';
 import { HEADER_ONLY_BYTES } from './readSegments';
 import { createRecordingNote } from './recordingNote';
+import { releaseSpares } from './releaseSpares';
 
 /** Sound that no row knows of gets a note of its own. */
 async function adoptStrayTakes(context: Context): Promise<void> {
@@ -37,6 +38,7 @@ async function recover(context: Context, noteId: string): Promise<void> {
 /** Finishes what a kill or a full phone left unfinished. One that fails does not hold up the others. */
 export async function recoverRecordings(context: Context): Promise<void> {
   await adoptStrayTakes(context).catch(console.warn);
+  await releaseSpares(context);
   const unsaved = await listUnsavedSegments(context.library.db);
   for (const noteId of new Set(unsaved.map((segment) => segment.noteId))) {
     await recover(context, noteId).catch((error) =>

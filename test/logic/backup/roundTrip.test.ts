@@ -199,6 +199,7 @@ test('a backup waits for a recording that is being recovered', async () => {
   await restoreBackup(newPhone, await backup);
 
   expect(openedEarly).toEqual([]);
+  await services.recording.launch();
   expect(await libraryState(newPhone)).toEqual(await libraryState(services));
 });
 

@@ -140,8 +140,9 @@ async function sermon(seed, mp4s, killAt, seen) {
 /** Launches once more, and holds what the library has against what the recorders wrote. Gives the audio files. */
 async function expectNothingLost(seed, { world, savedText }, seen) {
   world.beforeStep = () => {};
+  const stored = await (await world.launch()).library.db.select().from(notes);
+  // The spare takes go at the launch after that.
   const { library } = await world.launch();
-  const stored = await library.db.select().from(notes);
   const segments = await listSegments(library.db);
   const parts = stored.flatMap(audioPartsOf);
   const frames = phone.recorders.flatMap((recorder) => recorder.frames);

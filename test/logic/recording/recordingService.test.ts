@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { readNoteRecord } from '../../../app/db/backup/readRecords';
 import { changeNote, findNote } from '../../../app/db/notes';
 import { listRemarks, listSegments } from '../../../app/db/recordings';
 import { notes } from '../../../app/db/schema';
@@ -51,12 +52,46 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
     expect(state()).toMatchObject({ noteId: null, phase: 'idle' });
     expect((await note()).durationSec).toBeCloseTo(5, 1);
-    expect(world.storedFiles()).toEqual([expect.stringMatching(/^media\/audio\/\w+\.m4a$/)]);
     expect(
       payloadIn(await audioFile()).equals(payloadOf(phone.recorders.flatMap(({ frames }) => frames))),
     ).toBe(true);
     expect(phone.recorders.map(({ isReleased }) => isReleased)).toEqual([true, true]);
     expect(jest.getTimerCount()).toBe(0);
+
+    await world.launch();
+    expect(world.storedFiles()).toEqual([expect.stringMatching(/^media\/audio\/\w+\.m4a$/)]);
+  });
+
+  test.each([
+    ['missing', (file) => fs.rmSync(file)],
+    ['empty', (file) => fs.truncateSync(file)],
+    ['half written', (file) => fs.truncateSync(file, fs.statSync(file).size >> 1)],
+    ['all zeros', (file) => fs.writeFileSync(file, Buffer.alloc(fs.statSync(file).size))],
+  ])('audio that a power cut just after Stop left %s is whole at the next launch', async (_, spoil) => {
+    const { world, recording, note, audioFile } = await recordFor(3, { platform });
+    await recording.pause();
+    await recording.resume();
+    await world.pass(2);
+    await recording.stop();
+    spoil(await audioFile());
+    world.kill();
+
+    await world.launch();
+    expect(
+      payloadIn(await audioFile()).equals(payloadOf(phone.recorders.flatMap(({ frames }) => frames))),
+    ).toBe(true);
+    expect(world.storedFiles()).toEqual([(await note()).audioUri]);
+  });
+
+  test.each([
+    ['its audio', (app, noteId) => removeAudio(app, noteId)],
+    ['the note', (app, noteId) => deleteNotes(app, [noteId])],
+  ])('removing %s just after Stop leaves no sound behind', async (_, remove) => {
+    const { world, recording, noteId } = await recordFor(3, { platform });
+    await recording.stop();
+    expect((await readNoteRecord(world.app.library.db, noteId)).recordingSegments).toEqual([]);
+    await remove(world.app, noteId);
+    expect(world.storedFiles()).toEqual([]);
   });
 
   test('it records mono AAC at 64 kbit/s in the document folder, in a mode that outlasts the lock screen', async () => {
@@ -156,6 +191,7 @@ test.each([true, false])(
     expect(recording.audioSec()).toBeCloseTo(90, 0);
     await recording.stop();
     expect(decodedSeconds(await audioFile())).toBeCloseTo(90, 0);
+    await world.launch();
     expect(world.storedFiles()).toHaveLength(1);
   },
 );
@@ -233,18 +269,22 @@ describe('full storage', () => {
 
     world.freeBytes = PLENTY;
     await recording.saveAgain(noteId);
-    expect(world.storedFiles()).toEqual([expect.stringMatching(/\.m4a$/)]);
+    expect(await audioFile()).toMatch(/\.m4a$/);
     expect(decodedSeconds(await audioFile())).toBeCloseTo(5, 1);
+    await world.launch();
+    expect(world.storedFiles()).toEqual([expect.stringMatching(/\.m4a$/)]);
   });
 
   test('keeps the take when MediaStore.save fails, and the next launch saves it', async () => {
     const media = memoryMediaStore({ diskFull: true });
-    const { world, recording, notice, audioFile } = await recordFor(3, { ports: { media } });
+    const { world, note, recording, notice, audioFile } = await recordFor(3, { ports: { media } });
     await recording.stop();
     expect(notice()).toBe(STORAGE_FULL);
     expect(decodedSeconds(await audioFile())).toBeCloseTo(3, 1);
 
     world.kill();
+    await world.launch();
+    expect((await note()).audioUri).toMatch(/\.m4a$/);
     await world.launch();
     expect(world.storedFiles()).toEqual([expect.stringMatching(/\.m4a$/)]);
   });
