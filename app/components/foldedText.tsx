@@ -2,8 +2,8 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Button } from './button';
 import { Text } from './text';
 
-/** The first 160 characters or so, of a text that has at least 80 more. */
-const OPENING = /^([^]{160}\S*)\s[^]{80}/;
+/** The first 240 characters or so, of a text that has at least 80 more. */
+const OPENING = /^([^]{240}\S*)\s[^]{80}/;
 
 /** A long text shows its opening words until the rest is asked for. */
 export function FoldedText({

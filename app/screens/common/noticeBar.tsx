@@ -11,7 +11,7 @@ import { useAction } from '../../store/useAction';
 import { layout } from '../../styles';
 
 /** Clear of the tab bar and of docked controls. */
-const LIFT = 84;
+const LIFT = 104;
 
 /** Long enough to read it, and to reach its action. */
 const durationOf = (message: string, hasAction: boolean): number =>

@@ -19,7 +19,7 @@ import { FolderLabel } from './folderLabel';
 const HOLD_MS = 150;
 
 /** With less room, the arrows would break a folder's name mid-word, so they go beneath. */
-const WIDTH_FOR_ARROWS_BESIDE = 300;
+const WIDTH_FOR_ARROWS_BESIDE = 330;
 
 /**
  * A drag starts later than a scroll, so a swipe still scrolls. `enabled` is the gesture handler around the scroll view,

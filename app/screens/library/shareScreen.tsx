@@ -77,7 +77,7 @@ function Choices({ whole, choices }: { whole: NoteDocument; choices: ShareChoice
 export function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const choices = useShareChoices(route.params.noteId);
   const { chosen, format, share } = choices;
-  const footer = chosen && (
+  const footer = chosen && Boolean(choices.whole.data?.sections.length) && (
     <Button
       icon="share-outline"
       label={FORMATS[format].action}

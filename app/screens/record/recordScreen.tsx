@@ -75,7 +75,7 @@ export function RecordScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.sm },
+  content: { flexGrow: 1, gap: SPACE.md, paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.sm },
   notes: { flex: 1, minHeight: 160 },
   photos: {
     flex: 1,
