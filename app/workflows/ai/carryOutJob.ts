@@ -7,7 +7,7 @@ import { checkQuotations } from './checkQuotations';
 import { backoffMs } from './errand';
 import { finishJob } from './jobChanges';
 import { advance, attempt, attemptSending, holdWhile, type JobRun, untilAnswered } from './jobRun';
-import { textBytesOf, textOf } from './outgoing';
+import { textBytesOf } from './outgoing';
 import { uploadAudio } from './uploadAudio';
 
 const LONGEST_POLL_GAP_MS = 8000;
