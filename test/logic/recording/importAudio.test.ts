@@ -14,6 +14,16 @@ const tone = (extension, options = [], seconds = 4) =>
 
 const half = (bytes) => bytes.subarray(0, bytes.length / 2);
 
+/** An mp3 with zeros between its tag and its first frame. */
+function padded(mp3) {
+  const firstFrame = mp3.indexOf(0xff);
+  return Buffer.concat([mp3.subarray(0, firstFrame), Buffer.alloc(300), mp3.subarray(firstFrame)]);
+}
+
+/** An ID3 tag of 32 KB whose bytes can pass for frames, as a picture's do. */
+const coverTag = () =>
+  Buffer.concat([Buffer.from('ID3\x03\0\0\0\x02\0\0'), Buffer.alloc(2 ** 15, tone('mp3'))]);
+
 /** A WAV of a thousand bytes a second, whose length comes from the file's size. */
 const longWav = (seconds) =>
   Buffer.concat([
@@ -51,6 +61,14 @@ test.each([
   ],
   ['half of a downloaded mp3', 'sermon.mp3', () => half(tone('mp3')), 'mp3', 2],
   ['two mp3s joined end to end', 'sermon.mp3', () => Buffer.concat([tone('mp3'), tone('mp3')]), 'mp3', 8],
+  ['half of an mp3 with padding after its tag', 'sermon.mp3', () => half(padded(tone('mp3'))), 'mp3', 2],
+  [
+    'an mp3 with its cover at the end',
+    'sermon.mp3',
+    () => Buffer.concat([tone('mp3'), coverTag()]),
+    'mp3',
+    4,
+  ],
   ['an mp3 that begins mid-frame', 'sermon.mp3', () => tone('mp3').subarray(8111), 'mp3', 3],
   ['an m4a called mp3', 'sermon.mp3', () => tone('m4a'), 'm4a', 4],
   ['a fragmented m4a', 'sermon.m4a', () => tone('m4a', ['-movflags', 'empty_moov']), 'm4a', 4],
