@@ -1,5 +1,6 @@
+import type { KnownPage } from './lookUpWords';
 import type { PageWord } from './pageWords';
-import type { IndexedTerm, IndexedVerse } from './scanIndex';
+import type { IndexedVerse } from './scanIndex';
 
 /** The page's words from `from` up to `to` read as this verse. */
 export interface AlignedVerse {
@@ -21,6 +22,8 @@ interface Step {
 const IN_ORDER = 0.45;
 const OUT_OF_ORDER = 0.5;
 const OWN_WORDING = 0.5;
+/** Or it is today's word for one of ours. */
+const SWAPPED = 0.25;
 const MISMATCH = Math.log(OWN_WORDING);
 /** A word that the Bible lacks is usually a misreading, and says little. */
 const UNKNOWN = -0.3;
@@ -51,7 +54,11 @@ function unwind(last: Step | undefined, end: number, total: number): AlignedVers
 }
 
 /** Gives how much each of the page's words speaks for a verse. The array is reused from call to call. */
-function createWordScorer(page: (IndexedTerm | undefined)[]): (verse: IndexedVerse) => Float64Array {
+function createWordScorer({ words, known, older }: KnownPage): (verse: IndexedVerse) => Float64Array {
+  const page = words.map(({ term }) => known.get(term));
+  const swaps = older.flatMap((terms, at) =>
+    terms.map(({ number, frequency }) => ({ at, packed: String.fromCharCode(number), frequency })),
+  );
   const positions: (number[] | undefined)[] = [];
   const numbers = page.map((term) => term?.number ?? -1);
   page.forEach((term, at) => term && (positions[term.number] ??= []).push(at));
@@ -78,6 +85,10 @@ function createWordScorer(page: (IndexedTerm | undefined)[]): (verse: IndexedVer
       const chance = inOrder + (OUT_OF_ORDER * found[at]!) / terms.length;
       scores[at] = Math.log(OWN_WORDING + chance / page[at]!.frequency);
     }
+    for (const { at, packed, frequency } of swaps) {
+      if (!found[at] && terms.includes(packed))
+        scores[at] = Math.max(scores[at]!, Math.log(OWN_WORDING + SWAPPED / terms.length / frequency));
+    }
     return scores;
   };
 }
@@ -86,11 +97,9 @@ function createWordScorer(page: (IndexedTerm | undefined)[]): (verse: IndexedVer
  * Local alignment of a page with a run of verses. Verses keep their order, but within a verse the words
  * may come in any, since that is where translations differ.
  */
-export function createAligner(
-  words: PageWord[],
-  known: ReadonlyMap<string, IndexedTerm>,
-): (verses: IndexedVerse[]) => AlignedVerse[] {
-  const scoreWords = createWordScorer(words.map(({ term }) => known.get(term)));
+export function createAligner(page: KnownPage): (verses: IndexedVerse[]) => AlignedVerse[] {
+  const { words } = page;
+  const scoreWords = createWordScorer(page);
   const costs = words.map(({ after }) => BOUNDARY_COST[after]);
 
   return (verses) => {

@@ -1,4 +1,4 @@
-import { maxBy, uniq, uniqBy, windowed } from 'es-toolkit/array';
+import { maxBy, uniqBy, windowed } from 'es-toolkit/array';
 import { clamp, range, sumBy } from 'es-toolkit/math';
 import { findReferences, type FoundReference } from '../findReferences';
 import { packRef, type PassageRef } from '../passageRef';
@@ -6,6 +6,7 @@ import { versePlace } from '../verse';
 import { createAligner } from './align';
 import { toCandidate } from './candidate';
 import { decide, type PageMatch } from './decide';
+import { lookUpWords } from './lookUpWords';
 import { bodyOf } from './pageBody';
 import { type PageWord, readPageWords } from './pageWords';
 import type { IndexedTerm, ScanIndex } from './scanIndex';
@@ -70,9 +71,9 @@ export async function matchPage(index: ScanIndex, recognized: string): Promise<P
     found.map(({ ref }) => ref),
     packRef,
   ).slice(0, MOST_PRINTED);
-  const words = readPageWords(withoutReferences(text, found));
-  const terms = await index.lookUp(uniq(words.map(({ term }) => term)));
-  const known = new Map(terms.map((term) => [term.term, term]));
+  const page = await lookUpWords(index, readPageWords(withoutReferences(text, found)));
+  const { words, known, older } = page;
+  const terms = uniqBy([...known.values(), ...older.flat()], ({ number }) => number);
 
   // A few words fit many places and are quick to align, so they get more tries.
   const tries = clamp(Math.round(WORDS_ALIGNED / words.length), 4, 40);
@@ -85,7 +86,7 @@ export async function matchPage(index: ScanIndex, recognized: string): Promise<P
     words.length,
   );
   const verses = await index.readVerses(windows.flatMap(({ first, last }) => range(first, last + 1)));
-  const align = createAligner(words, known);
+  const align = createAligner(page);
   const candidates = windows
     .map(({ first, last }) => align(verses.filter(({ number }) => number >= first && number <= last)))
     .filter((aligned) => aligned.length > 0)

@@ -52,6 +52,13 @@ test.each([
   expect(await match(text)).toMatchObject({ best, unsure: false });
 });
 
+test.each([
+  ['misread letters', 'Tbe L0RD is rny sbepherd', 'Psalm 23:1'],
+  ['newer words', 'Consider it joy, brothers and sisters, when you meet trials', 'James 1:2'],
+])('one verse is found through %s', async (_, text, best) => {
+  expect(await match(text)).toMatchObject({ best });
+});
+
 test('words that two passages share are unsure, unless a reference settles it', async () => {
   const saying = 'For where your treasure is, there your heart will be also.';
   const { best, others, unsure } = await match(saying);
