@@ -12,6 +12,16 @@ export const BOOKS_BY_NAME: ReadonlyMap<string, BookCode[]> = new Map([
   ['revelations', ['REV']],
 ]);
 
+/** "Paul's letter to the church at Corinth". The letter to the church in Ephesus is as often Revelation's. */
+export const NAME_BY_CITY: ReadonlyMap<string, string> = new Map([
+  ['rome', 'romans'],
+  ['corinth', 'corinthians'],
+  ['galatia', 'galatians'],
+  ['philippi', 'philippians'],
+  ['colossae', 'colossians'],
+  ['thessalonica', 'thessalonians'],
+]);
+
 /** In lower case, these are followed by a number more often in daily life than in a reference. */
 export const OFTEN_NUMBERED = words('numbers job mark');
 
@@ -19,7 +29,7 @@ export const EVERYDAY_NAMES = words('numbers judges kings job mark acts revelati
 
 export const PERSONAL_NAMES = words(`
   joshua ruth samuel ezra nehemiah esther job isaiah jeremiah ezekiel daniel hosea joel amos obadiah jonah micah
-  zechariah malachi matthew mark luke john timothy titus philemon james peter jude`);
+  zechariah malachi matthew mark luke john timothy titus james peter jude`);
 
 /** People's names and office shorthand, which need a verse or the company of a reference. */
 export const SHORTHAND = words('dan matt phil josh jon zach zech rev ex gal col num');

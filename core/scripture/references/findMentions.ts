@@ -1,7 +1,7 @@
 import { BOOKS_BY_NAME } from './bookNames';
 import { readCorrection } from './corrections';
 import type { Cursor } from './cursor';
-import { isSignpost, namesSomeoneMet, numbersOutline } from './lookAlikes';
+import { isNoBook, isSignpost, namesSomeoneMet, numbersOutline } from './lookAlikes';
 import type { Citation, Mention } from './mention';
 import { isOfAnotherWork, staysInWork } from './otherWorks';
 import { readSpoken } from './spoken';
@@ -15,7 +15,7 @@ import { CHAPTER, VERSE } from './vocabulary';
 const NAMES = [...BOOKS_BY_NAME.keys()].flatMap((name) => [name, `${name}'s`]);
 const OPENERS = new Set([...NAMES, ...BOOK_KINDS, ...CHAPTER, ...VERSE, ...FIRST, ...LAST, ...TOP]);
 /** In tokens: "Ephesians, and we're in the second chapter". */
-const SAME_BREATH = 10;
+const SAME_BREATH = 12;
 
 /** A cheap test that passes over nearly every word of a sermon. */
 function mayStartCitation(tokens: Token[], at: number): boolean {
@@ -36,16 +36,17 @@ const readCitation = (cursor: Cursor): Citation | undefined =>
 /** "The last verse", "the second verse" and "the first chapter" could be of anything, unless it is named. */
 function isVague(cursor: Cursor, { from, spans: [span] }: Mention, previous: Mention | undefined): boolean {
   const { word, ordinal = Infinity } = cursor.tokens[from]!;
-  const followsBook =
-    previous?.book?.certain && previous.spans.length === 0 && from - previous.to <= SAME_BREATH;
-  if (span?.chapter !== undefined && (span.verse !== undefined || followsBook)) return false;
+  const justNamed = previous && from - previous.to <= SAME_BREATH ? previous : undefined;
+  const followsBook = justNamed?.book?.certain && justNamed.spans.length === 0;
+  const followsChapter = justNamed?.spans.length === 1 && justNamed.spans[0]!.verse === undefined;
+  if (span?.chapter === undefined ? followsChapter : span.verse !== undefined || followsBook) return false;
   return LAST.has(word) || ((FIRST.has(word) || ordinal <= 4) && span?.endVerse === undefined);
 }
 
 /** Every place where the text names a book, a chapter or a verse, with self-corrections applied. */
 export function findMentions(cursor: Cursor): Mention[] {
   const mentions: Mention[] = [];
-  let since = 0;
+  let cited: Mention | undefined;
   let inPsalm = false;
   let otherWork: Mention | undefined;
 
@@ -54,21 +55,23 @@ export function findMentions(cursor: Cursor): Mention[] {
     cursor.at = from;
     if (namesSomeoneMet(cursor) || numbersOutline(cursor)) continue;
     let mention: Mention | undefined;
-    let citation = readCitation(cursor) ?? cursor.attempt(() => readUnlabeled(cursor, mentions.at(-1)));
+    let citation =
+      readCitation(cursor) ?? cursor.attempt(() => readUnlabeled(cursor, cited ?? mentions.at(-1)));
     while (citation) {
       const said: Mention = (mention = { ...citation, from, to: cursor.at });
       citation = cursor.attempt(() => readCorrection(cursor, said, readCitation));
     }
     if (!mention) continue;
     from = mention.to - 1;
-    if (isSignpost(cursor, mention)) continue;
+    if (isSignpost(cursor, mention) || isNoBook(cursor, mention)) continue;
 
+    const since = cited?.to ?? 0;
     const staysInOtherWork = otherWork && otherWork.to > since && staysInWork(mention, otherWork);
     if (!mention.book && (staysInOtherWork || isOfAnotherWork(cursor, mention, since, inPsalm))) {
       otherWork = mention;
     } else if (mention.book || !isVague(cursor, mention, mentions.at(-1))) {
       mentions.push(mention);
-      if (mention.spans.length > 0 || mention.book?.certain) since = mention.to;
+      if (mention.spans.length > 0 || mention.book?.certain) cited = mention;
       if (mention.book?.certain) inPsalm = mention.book.codes[0] === 'PSA';
     }
   }

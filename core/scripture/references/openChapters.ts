@@ -3,6 +3,7 @@ import { type BookCode, lastVerse } from '../books';
 import { countVerses, type PassageRef, wholeChapter } from '../passageRef';
 import { type Cursor, type Words, words } from './cursor';
 import type { Mention } from './mention';
+import { TURNING } from './vocabulary';
 
 /** How a chapter came up: by itself, with verses, or through a bare "verse 12". */
 type Visit = 'chapter' | 'citation' | 'verse';
@@ -22,10 +23,18 @@ interface OpenChapter {
   turnedTo: boolean;
   /** It was named with no verse, and the talk then went to verses elsewhere in its book. */
   passedOver: boolean;
+  /** It was last named only to throw light on another passage. */
+  isAside: boolean;
+  /** For how many tokens a verse is expected after it is named alone. */
+  patience: number;
 }
 
-const TURNING = words('turn turning open bible bibles page text passage');
 const RETURNING = words('our back');
+const PRESENT = words(`today today's morning tonight evening we're`);
+const RECALLING = words('last ago earlier saw remember recall');
+/** In tokens. */
+const SAME_THOUGHT = 60;
+const PATIENCE = { text: 40, aside: 14, glance: 6 };
 const MOST_OPEN = 16;
 const SHORTEST_READING = 4;
 /** A chapter this much less likely than one that lacks the verse is no better than a guess. */
@@ -38,6 +47,7 @@ const WEIGHTS = {
   turnedTo: 1,
   awaitsVerse: 2,
   onlyCited: -1,
+  aside: -1.25,
   inReading: 1,
   outsideReading: -1,
   follows: 2,
@@ -58,12 +68,13 @@ function likelihood(open: OpenChapter, at: number, verse: number, isReturn: bool
   const inReading = reading && verse >= reading.verseStart && verse <= reading.verseEnd;
   const last = verses ?? reading;
   const follows = last !== undefined && verse >= last.verseStart - 1 && verse <= last.verseEnd + 3;
-  const awaitsVerse = lastVisit === 'chapter' && at - open.at <= 40;
+  const awaitsVerse = lastVisit === 'chapter' && at - open.at <= open.patience;
   const onlyCited = !reading && (lastVisit === 'citation' || (open.passedOver && !awaitsVerse));
   return (
     standing(open, at) +
     WEIGHTS.awaitsVerse * Number(awaitsVerse) +
     WEIGHTS.onlyCited * Number(onlyCited) +
+    WEIGHTS.aside * Number(open.isAside && !awaitsVerse && !(follows && verse > last.verseEnd)) +
     (reading ? WEIGHTS[inReading ? 'inReading' : 'outsideReading'] : 0) +
     WEIGHTS.follows * Number(follows) +
     WEIGHTS.returns * Number(isReturn) * Math.log(open.visits)
@@ -86,7 +97,21 @@ export class OpenChapters {
     return this.cursor.sees(cues, from - this.cursor.at, to - this.cursor.at);
   }
 
-  note(ref: PassageRef, { from, to }: Mention, visit: Visit): void {
+  /** A chapter named among others or looked back on, or a first citation on the heels of another passage. */
+  private isAside(open: OpenChapter, { book, spans, from, to }: Mention): boolean {
+    if (open.turnedTo || this.hears(PRESENT, from - 6, to + 2)) return false;
+    const interrupted = [...this.chapters.values()].filter(
+      (other) => other !== open && !other.isAside && from - other.at <= SAME_THOUGHT,
+    );
+    const isAlone = open.lastVisit === 'chapter';
+    if (isAlone && (spans.length > 1 || this.hears(RECALLING, from - 8, from))) return true;
+    return interrupted.some((other) =>
+      other.book === open.book ? isAlone && !book && other.chapter > open.chapter : open.visits === 1,
+    );
+  }
+
+  note(ref: PassageRef, mention: Mention, visit: Visit): void {
+    const { from, to } = mention;
     const { book, chapter } = ref;
     const key = `${book} ${chapter}`;
     if (!this.chapters.has(key) && this.chapters.size >= MOST_OPEN) {
@@ -100,6 +125,8 @@ export class OpenChapters {
       at: -1,
       turnedTo: false,
       passedOver: false,
+      isAside: false,
+      patience: 0,
     };
     this.chapters.set(key, open);
     // A bare verse was only inferred, so it counts for less: one wrong guess must not draw in the rest.
@@ -109,6 +136,9 @@ export class OpenChapters {
     open.passedOver = false;
     open.turnedTo ||=
       visit !== 'verse' && (this.hears(TURNING, from - 12, from) || this.hears(TURNING, to, to + 8));
+    open.isAside = this.isAside(open, mention);
+    const isNamedInFull = mention.book && mention.spans.length === 1;
+    open.patience = PATIENCE[!open.isAside ? 'text' : isNamedInFull ? 'aside' : 'glance'];
     if (visit === 'chapter') return;
     open.verses = ref;
     for (const other of this.chapters.values()) other.passedOver ||= other.book === book && !other.verses;

@@ -20,6 +20,19 @@ function namedBook(mention: Mention, books: OpenBooks): BookCode | undefined {
   return books.choose(mention) ?? (possible.length === 1 ? possible[0] : undefined);
 }
 
+const NEIGHBORS = new Map([
+  ['next', 1],
+  ['following', 1],
+  ['previous', -1],
+]);
+
+/** How far "in the next chapter, verse 4" is from the open one. */
+function chaptersAhead({ tokens }: Cursor, { from, to }: Mention): number {
+  const around = tokens.slice(Math.max(0, from - 5), tokens[to]?.word === 'of' ? to + 4 : from);
+  const at = around.findIndex(({ word }) => word === 'chapter');
+  return NEIGHBORS.get(around[at - 1]?.word ?? '') ?? 0;
+}
+
 function placeOf(
   mention: Mention,
   books: OpenBooks,
@@ -42,13 +55,16 @@ const isAlone = (span: Span): boolean => span.verse === undefined && span.endCha
 
 /** Fills in what each mention leaves out from those before it, and keeps the passages that exist. */
 export function resolveMentions(cursor: Cursor, mentions: Mention[]): Resolved[] {
-  const books = new OpenBooks();
+  const books = new OpenBooks(cursor);
   const chapters = new OpenChapters(cursor);
 
   return mentions.flatMap((mention) => {
     const place = placeOf(mention, books, chapters);
     if (!place) return [];
-    const { book, chapter } = place;
+    const { book } = place;
+    const chapter = place.chapter && place.chapter + chaptersAhead(cursor, mention);
+    if (chapter && chapter !== place.chapter && chapter <= chapterCount(book))
+      chapters.note(wholeChapter(book, chapter), mention, 'chapter');
     const resolved = mention.spans.flatMap((span) => {
       const refs = passagesOf(book, { ...span, chapter: span.chapter ?? chapter });
       const visit = span.verse === undefined ? 'chapter' : span.chapter === undefined ? 'verse' : 'citation';

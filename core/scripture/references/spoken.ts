@@ -11,6 +11,7 @@ import { DETERMINERS, OF, PAUSE, SAYS } from './vocabulary';
 const BEFORE_LARGER_PART = words(`the paul's his apostle prophet st saint old new testament`);
 const BEFORE_CHAPTER = words(', . - and the');
 const BEFORE_VERSES = words(', . : - ( and the in at with from starting beginning reading');
+const PSALM_PARTS = words('division number');
 
 const hasVerses = (spans: Span[] | undefined): boolean => spans?.at(-1)?.verse !== undefined;
 
@@ -26,7 +27,7 @@ const readHolder = <T>(cursor: Cursor, read: (cursor: Cursor) => T | undefined):
 function readOrdinalPsalm(cursor: Cursor): Citation | undefined {
   const { ordinal } = cursor.peek();
   cursor.at++;
-  if (!ordinal || !(cursor.take('psalm') || (cursor.take('division') && readHolder(cursor, readBook))))
+  if (!ordinal || !(cursor.take('psalm') || (cursor.take(PSALM_PARTS) && readHolder(cursor, readBook))))
     return undefined;
   // "The second psalm of ascent" and "the first psalm in our series" count from somewhere else.
   if (ordinal <= 15 && (cursor.is(OF) || cursor.peek().number || !cursor.isCapitalized(-1))) return undefined;

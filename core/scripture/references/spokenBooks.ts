@@ -1,5 +1,5 @@
 import type { BookCode } from '../books';
-import { BOOKS_BY_NAME, booksNumbered, EVERYDAY_NAMES, PERSONAL_NAMES } from './bookNames';
+import { BOOKS_BY_NAME, booksNumbered, EVERYDAY_NAMES, NAME_BY_CITY, PERSONAL_NAMES } from './bookNames';
 import { type Cursor, words } from './cursor';
 import type { NamedBook } from './mention';
 import { booksSoundingLike } from './misheardBooks';
@@ -13,6 +13,10 @@ export const LEAD_INS = words('in into to from of at read reading see open study
 const WITHIN_TITLE = words('of to according the st saint paul apostle prophet');
 /** "Open up to Jonah" names a book, and not the man. */
 const OPENING = words('turn open flip bible bibles');
+const LETTERS = words('letter epistle');
+const BEFORE_LETTER = words(', says said writes wrote tells us puts it this in his the');
+const READERS = words('church churches christians believers saints');
+const AT_CITY = words('at in of');
 const SONG_ENDINGS = words('solomon songs');
 
 function bookNumberAt(cursor: Cursor): number | undefined {
@@ -25,6 +29,14 @@ function takeBookNumber(cursor: Cursor): number | undefined {
   const number = bookNumberAt(cursor);
   if (number) cursor.at++;
   return number;
+}
+
+/** The number after a name: "John says in his first letter". */
+function takeLetterNumber(cursor: Cursor): number | undefined {
+  cursor.skip(BEFORE_LETTER, 6);
+  const number = cursor.peek().ordinal && takeBookNumber(cursor);
+  const isLetter = number && cursor.take(LETTERS) && !cursor.is('of') && !cursor.is('to');
+  return isLetter ? number : undefined;
 }
 
 /** Whether the number at the cursor begins a book's name. In "Acts 2 Peter stands up" it does not. */
@@ -66,8 +78,11 @@ export function readBook(cursor: Cursor): NamedBook | undefined {
   if (titled) cursor.skip(WITHIN_TITLE, 6);
   if (cursor.is('st', -1)) cursor.take('.');
 
+  const isCity = titled && cursor.take(READERS, AT_CITY);
   const name = cursor.peek().word.replace(/'s$/, '');
-  const books = BOOKS_BY_NAME.get(name) ?? misheardAt(cursor, titled || number !== undefined);
+  const books =
+    BOOKS_BY_NAME.get((isCity && NAME_BY_CITY.get(name)) || name) ??
+    misheardAt(cursor, titled || number !== undefined);
   if (!books) return undefined;
   // Nobody is called Acts or Numbers, so there a capital inside a sentence is enough.
   const isTitle = cursor.isCapitalized() && !cursor.is('.', -1) && !cursor.startsLine();
@@ -79,6 +94,7 @@ export function readBook(cursor: Cursor): NamedBook | undefined {
   if (books[0] === 'ACT') titled = cursor.take('of', 'the', 'apostles') || titled;
   if (books[0] === 'REV') titled = cursor.take(WITHIN_TITLE, 'john') || titled;
   if (isPossessive && cursor.peek().ordinal && cursor.is(BOOK_KINDS, 1)) number = takeBookNumber(cursor);
+  else if (books.length > 1) number ??= cursor.attempt(() => takeLetterNumber(cursor));
   if (isPossessive) titled = cursor.take(BOOK_KINDS) || titled;
 
   const codes = booksNumbered(books, number);

@@ -7,14 +7,22 @@ import { AND, CHAPTER, PAUSE, THROUGH, VERSE } from './vocabulary';
 export const FIRST = words('first opening');
 export const LAST = words('last final closing');
 
-const BEFORE_THROUGH = words(`, and we'll i'll we read reading continuing all the way right on down up over`);
+const BEFORE_THROUGH = words(
+  `, and we'll i'll we read reading continuing following all the way right on down up over`,
+);
 const THROUGH_PHRASES = [
-  [words('end ending finishing concluding stopping'), words('at with in')],
+  [words('end ending finish finishing concluding stop stopping'), words('at with in')],
   ['go', 'through'],
   ['going', THROUGH],
   ['going', 'down', 'to'],
   ['as', 'far', 'as'],
 ];
+export const STARTING = words('start starting begin beginning pick picking');
+const READING_ON = new Set([
+  ...BEFORE_THROUGH,
+  ...words(`i i'm we're will gonna just go going work our take it continue`),
+]);
+const INTENDING = words('going want');
 export const TOP = words('top beginning start');
 const BETWEEN_ITEMS = words(', and & or then also');
 const BEFORE_END_VERSE = words(', - and');
@@ -26,6 +34,13 @@ export const takeThrough = (cursor: Cursor): boolean =>
     cursor.skip(BEFORE_THROUGH, 7);
     return THROUGH_PHRASES.some((phrase) => cursor.take(...phrase)) || cursor.skip(THROUGH, 2) > 0;
   }) ?? false;
+
+/** Once a reading's start is given, nearly any way of going on leads to its end: "and we're going to go to". */
+function takeThroughFromStart(cursor: Cursor): boolean {
+  if (!cursor.sees(STARTING, -7, -1)) return false;
+  while (cursor.take(INTENDING, 'to', READING_ON) || cursor.take(READING_ON));
+  return takeThrough(cursor);
+}
 
 function takeOrdinal(cursor: Cursor): number | undefined {
   const { ordinal } = cursor.peek();
@@ -62,7 +77,10 @@ function readRangeEnd(cursor: Cursor, { chapter, verse = 0 }: Span): Span | unde
 function withRange(cursor: Cursor, start: Span): Span {
   if (cursor.isJoined()) cursor.take(HALF_VERSES);
   if (cursor.take('ff')) return { ...start, endVerse: Infinity };
-  return { ...start, ...cursor.attempt(() => takeThrough(cursor) && readRangeEnd(cursor, start)) };
+  const end =
+    cursor.attempt(() => takeThrough(cursor) && readRangeEnd(cursor, start)) ??
+    cursor.attempt(() => takeThroughFromStart(cursor) && readRangeEnd(cursor, start));
+  return { ...start, ...end };
 }
 
 /** A list that moves to another chapter: "Romans 3, 23 and 6, 23", or run together like the first, "323 and 623". */

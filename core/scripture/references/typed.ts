@@ -4,6 +4,7 @@ import { countsSomething } from './lookAlikes';
 import type { Citation } from './mention';
 import { parseTyped } from './parser';
 import { LEAD_INS, ROMAN_PREFIXES, startsNumberedBook } from './spokenBooks';
+import { readNumbersOfBook } from './spokenChapters';
 import { standsAlone } from './spokenNumbers';
 import { plainText } from './tokens';
 import { AND, CHAPTER, THROUGH, VERSE } from './vocabulary';
@@ -15,6 +16,7 @@ const PLAIN_WORDS = words(
 const LINKS = new Set([':', '.', ',', ';', ...AND, ...THROUGH, ...VERSE]);
 const SUFFIXES = words('a b c f ff');
 const VERSE_MARKS = words(': v vv vs');
+const LONGEST_ABBREVIATION = 6;
 const MOST_NUMBERS = 40;
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 
@@ -79,6 +81,9 @@ export function readTyped(cursor: Cursor): Citation | undefined {
 
   if (SHORTHAND.has(name) && !hasVerse && !isLedInto && !standsAlone(cursor)) return undefined;
 
+  // A recognizer's spelling of a whole name comes with spoken numbers: "Zachariah 4, 6" is one verse.
+  const isSpoken = !hasVerse && name.length > LONGEST_ABBREVIATION;
+  const numbersAt = cursor.at;
   const numbersStart = cursor.peek().start;
   cursor.at++;
   for (let count = 1; count < MOST_NUMBERS; count++) {
@@ -93,5 +98,8 @@ export function readTyped(cursor: Cursor): Citation | undefined {
     (romanChapter ? `${romanChapter}:` : '') + cursor.text.slice(numbersStart, cursor.peek(-1).end);
   const parsed = parseTyped(plainText(`${title} ${numbers}`));
   if (parsed[0]?.start !== 0) return undefined;
-  return { book: { codes: [parsed[0].book], certain: true }, spans: parsed.map(({ span }) => span) };
+  const book = { codes: [parsed[0].book], certain: true };
+  if (!isSpoken) return { book, spans: parsed.map(({ span }) => span) };
+  cursor.at = numbersAt;
+  return { book, spans: readNumbersOfBook(cursor, book.codes) ?? [] };
 }

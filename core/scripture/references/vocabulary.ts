@@ -9,6 +9,7 @@ export const AND = words('and & or');
 export const PAUSE = words(', .');
 export const OF = words('of in from');
 export const SAYS = words('says said reads tells states');
+export const TURNING = words('turn turning open bible bibles page text passage series');
 export const DETERMINERS = words(
   'a an one the this that these those each every my your his her our their another per',
 );

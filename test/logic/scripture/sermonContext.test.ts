@@ -116,6 +116,47 @@ test('a number that listeners are pointed to is a verse, unless it counts someth
   ).toEqual(['Luke 15:11', 'Luke 15:17', 'Luke 15:28–29']);
 });
 
+const afterLuke = (remark) => heardIn(`Luke 15, verse 11. A man had two sons. ${remark}`).slice(1);
+
+test.each([
+  ['In 17 it says he came to himself.', 'Luke 15:17'],
+  ['And 12, he asks for his share.', 'Luke 15:12'],
+  ['Now drop down to 28.', 'Luke 15:28'],
+  ['I love 20 through 24, where the father runs.', 'Luke 15:20–24'],
+  ['In 31 and 32 he pleads.', 'Luke 15:31–32'],
+  ['And then 19.10, the Son of Man came to seek.', 'Luke 19:10'],
+  ['He said it in 5, 32, the sick need a doctor.', 'Luke 5:32'],
+  ['Then in 18, verse 13, another man prays.', 'Luke 18:13'],
+  ['In the next chapter, verse 13, it is money.', 'Luke 16:13'],
+])('%j is understood from the open passage', (remark, expected) => {
+  expect(afterLuke(remark)).toEqual([expected]);
+});
+
+test.each([
+  'I have two boys, 12 and 13, and they eat.',
+  'We meet on Wednesday, 6 to 8, in the hall.',
+  'Camp is June 12 through 16.',
+  'Gas was 2.89 and now 3.19, it hurts.',
+  'It was late, 11:20, and the phone rang.',
+  'We asked them all, and seven said no.',
+  'It will drop down to 20.',
+  'How many baskets? 14.',
+  'Then 9-11, the towers fell.',
+  'In 20, 30 years it will not matter.',
+])('the numbers of %j are not in the open passage', (remark) => expect(afterLuke(remark)).toEqual([]));
+
+test.each([
+  [
+    'Psalm 3. The story is in 2 Samuel 15 and 16. He has lost his throne and his son. Yet he sleeps, verse 5.',
+    'Psalm 3:5',
+  ],
+  ['John 1, 1. It echoes Genesis 1, 1. And then you get to verse 14.', 'John 1:14'],
+  [
+    'We begin a series in Philippians. Its first convert, a dealer in purple, is in Acts 16, 14. She opened her home to them all. So look at chapter 1, verse 6.',
+    'Philippians 1:6',
+  ],
+])('an aside is soon left behind in %j', (text, expected) => expect(heardIn(text).at(-1)).toBe(expected));
+
 test('last week’s chapter gives way to this week’s', () => {
   expect(heardIn('Last week we did Jonah 1, and today it is chapter 2, verse 1.', 'Now verse 9.')).toEqual([
     'Jonah 1',
