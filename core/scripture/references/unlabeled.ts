@@ -1,12 +1,20 @@
 import { type Cursor, words } from './cursor';
 import { isLabeledOtherwise, isQuarterHour, isSetPhrase } from './lookAlikes';
 import type { Citation, Mention, Span } from './mention';
+import {
+  breaksOff,
+  endsPhrase,
+  followsOtherNumber,
+  isPointedAt,
+  isQuoted,
+  MOVING_ON,
+  opensClause,
+} from './numberCues';
 import { takeBareNumber, takeChapterAndVerse } from './spokenNumbers';
 import { readVerseList, readVerses, STARTING } from './spokenVerses';
 import { VERSE } from './vocabulary';
 
-/** In tokens: about a clause, a sentence, a few sentences, and a few minutes of preaching. */
-const SAME_SUBJECT = 12;
+/** In tokens: about a sentence, a few sentences, and a few minutes of preaching. */
 const CLOSE_BY = 16;
 const NEARBY = 60;
 const STILL_IN_TEXT = 600;
@@ -15,59 +23,6 @@ const MOST_POINTS = 5;
 
 const CITING = words('in see cf compare (');
 const READING = words('read reading');
-const POINTING = words('look looking skip jump');
-const MOVING = words('drop go come move glance');
-const LISTENERS = words(`you we let's`);
-const ALONG = words('down ahead back again on');
-const TOWARD = words('at to');
-/** Not "said", since "seven said no" counts people. */
-const QUOTING = words('says reads tells states');
-const BREAKS = words(', . ; ? ! - and');
-const MOVING_ON = words(`in then now but so also therefore notice that's`);
-/** Words that no number counts, so that one before them stands for something by itself. */
-const NEVER_COUNTED = new Set([
-  ...QUOTING,
-  ...words(`
-    i we you he she it they there it's that's he's there's we're the a this that which where when what and but so if
-    is are together again paul jesus god`),
-]);
-
-const endsPhrase = (cursor: Cursor): boolean =>
-  /^[a-z]/.test(cursor.peek().word)
-    ? cursor.is(NEVER_COUNTED) || cursor.startsLine()
-    : cursor.peek().number === undefined && (cursor.peek(1).number === undefined || !cursor.isJoined(1));
-
-/** "In 20, 30 years" and "at 9 and 10:45" go on to a number that is no verse. */
-const breaksOff = (cursor: Cursor): boolean =>
-  (cursor.is(',') || cursor.is('and')) && cursor.peek(1).number !== undefined && !cursor.peek(1).spelled;
-
-/** After a noun and a comma, a number tells of that noun: "two boys, 12 and 13", "Wednesday, 6 to 8". */
-function opensClause(cursor: Cursor): boolean {
-  if (cursor.is(',', -1))
-    return cursor.is(MOVING_ON, -2) || cursor.is(QUOTING, -2) || !!cursor.peek(-2).number;
-  return cursor.is(MOVING_ON, -1) || cursor.is(BREAKS, -1) || cursor.startsLine();
-}
-
-/** Whether the talk has turned to other numbers since the last reference: "gas was 2.89, and now 3.19". */
-function followsOtherNumber(cursor: Cursor, distance: number): boolean {
-  for (let offset = -Math.min(distance, SAME_SUBJECT); offset < 0; offset++) {
-    const { number, spelled } = cursor.peek(offset);
-    if (number !== undefined && (!spelled || offset >= -2)) return true;
-  }
-  return false;
-}
-
-/** "Look at 17", "drop down to 26". */
-function isPointedAt(cursor: Cursor): boolean {
-  if (!cursor.is(TOWARD, -1)) return false;
-  if (!cursor.is(ALONG, -2)) return cursor.is(POINTING, -2);
-  // Only as a bidding: prices and temperatures go down too.
-  const isBidden = cursor.is(BREAKS, -4) || cursor.is(MOVING_ON, -4) || cursor.is(LISTENERS, -4);
-  return cursor.is(POINTING, -3) || (cursor.is(MOVING, -3) && isBidden);
-}
-
-/** What follows the numbers in "29 says" and "in 29, he says". */
-const isQuoted = (cursor: Cursor, afterIn: boolean): boolean => cursor.sees(QUOTING, 0, afterIn ? 3 : 1);
 
 /** "5:1-20" and "15:4" are neither times of day nor ratios such as "2:1". */
 function canOnlyBeVerses(cursor: Cursor): boolean {
@@ -88,14 +43,16 @@ function takeLoosePair(cursor: Cursor): Span | undefined {
 }
 
 /** A chapter and verse of the open book: "cf 4:2", "and therefore, 4.2, preach the word". */
-function readPair(cursor: Cursor, distance: number): Span[] | undefined {
+function readPair(cursor: Cursor, distance: number, last: Span | undefined): Span[] | undefined {
   const hasColon = cursor.is(':', 1);
   const isCited = cursor.is(CITING, -1) || isPointedAt(cursor);
   const isSure = hasColon && (isCited || (distance <= CLOSE_BY && canOnlyBeVerses(cursor)));
   const standsOut =
     !cursor.peek().spelled &&
     (cursor.isJoined(2) && isQuarterHour(cursor) ? cursor.is(MOVING_ON, -1) : opensClause(cursor));
-  const isLikely = isCited ? distance <= STILL_IN_TEXT : standsOut && distance <= NEARBY;
+  const repeatsChapter =
+    cursor.peek().number === last?.chapter && cursor.isJoined(2) && !isQuarterHour(cursor);
+  const isLikely = isCited || repeatsChapter ? distance <= STILL_IN_TEXT : standsOut && distance <= NEARBY;
 
   const pair = takeChapterAndVerse(cursor) ?? takeLoosePair(cursor);
   if (!pair) return undefined;
@@ -132,7 +89,9 @@ function readBareVerses(cursor: Cursor, distance: number, last: Span | undefined
   const afterIn = cursor.is('in', -1);
   const step = isNear ? verse - (last.endVerse ?? last.verse ?? 0) : 0;
 
-  const isAnnounced = isNear && announcesRange(cursor, afterChapter && distance <= CLOSE_BY);
+  const continuesOutline = step === 1 && !afterChapter && cursor.startsLine();
+  const isAnnounced =
+    continuesOutline || (isNear && announcesRange(cursor, afterChapter && distance <= CLOSE_BY));
   const mayBeRange = cursor.is('through', 1)
     ? afterIn || (step > 0 && !isLabeledOtherwise(cursor))
     : step > 0 && opensClause(cursor) && !cursor.startsLine();
@@ -162,10 +121,10 @@ export function readUnlabeled(cursor: Cursor, previous: Mention | undefined): Ci
   const isPlainlyCited = cursor.is(':', 1) && (cursor.is(CITING, -1) || canOnlyBeVerses(cursor));
   if (!isPlainlyCited && !isPointedAt(cursor) && followsOtherNumber(cursor, distance)) return undefined;
 
-  const pair = cursor.attempt(() => readPair(cursor, distance));
+  const last = previous.spans.at(-1);
+  const pair = cursor.attempt(() => readPair(cursor, distance, last));
   if (pair || distance > STILL_IN_TEXT) return pair && { spans: pair };
   const spans =
-    cursor.attempt(() => readChapterBeforeVerses(cursor)) ??
-    readBareVerses(cursor, distance, previous.spans.at(-1));
+    cursor.attempt(() => readChapterBeforeVerses(cursor)) ?? readBareVerses(cursor, distance, last);
   return spans && { spans };
 }

@@ -126,6 +126,8 @@ test.each([
   ['In 31 and 32 he pleads.', 'Luke 15:31–32'],
   ['And then 19.10, the Son of Man came to seek.', 'Luke 19:10'],
   ['He said it in 5, 32, the sick need a doctor.', 'Luke 5:32'],
+  ['Nobody expects 15.20, the father runs.', 'Luke 15:20'],
+  ['\n12-16 far country', 'Luke 15:12–16'],
   ['Then in 18, verse 13, another man prays.', 'Luke 18:13'],
   ['In the next chapter, verse 13, it is money.', 'Luke 16:13'],
 ])('%j is understood from the open passage', (remark, expected) => {
