@@ -90,13 +90,15 @@ export function isNoBook(cursor: Cursor, { book, spans, from, to }: Mention): bo
   return cursor.is('mark', name) && cursor.is('on') && cursor.sees(FORMS, 2, 4);
 }
 
-const LABELS = words(`
-  age aged grade page number week day children are you're
+const LABELS = words(`age aged grade page number week day children are you're`);
+const MONTHS = words(`
   january february march april may june july august september october november december`);
 
 /** Whether the word before the cursor tells what its numbers are: "June 5 through 9", "rows 1 through 4". */
 export const isLabeledOtherwise = (cursor: Cursor): boolean =>
-  cursor.is(LABELS, -1) || (/^[a-z]{3,}s$/.test(cursor.peek(-1).word) && !cursor.is(SAYS, -1));
+  cursor.is(LABELS, -1) ||
+  cursor.is(MONTHS, cursor.is(',', -1) ? -2 : -1) ||
+  (/^[a-z]{3,}s$/.test(cursor.peek(-1).word) && !cursor.is(SAYS, -1));
 
 /** "9-11" and "24-7", however they are punctuated. */
 export const isSetPhrase = (cursor: Cursor): boolean =>

@@ -1,3 +1,5 @@
+import { withoutTimestamps } from './timestamps';
+
 /** A word, a punctuation mark or a number. "One hundred and nineteen" is one token. */
 export interface Token {
   /** In lower case, with one kind of dash and of apostrophe. */
@@ -68,7 +70,7 @@ function spelledNumber(phrase: string, start: number): Token {
 }
 
 export function tokenize(text: string): Token[] {
-  const plain = plainText(text)
+  const plain = withoutTimestamps(plainText(text))
     .replace(HESITATION, (sound) => ' '.repeat(sound.length))
     .replace(BULLET, (bullet) => bullet.replaceAll('-', ' '));
   const tokens: Token[] = [];

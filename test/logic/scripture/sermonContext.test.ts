@@ -138,6 +138,7 @@ test.each([
   'I have two boys, 12 and 13, and they eat.',
   'We meet on Wednesday, 6 to 8, in the hall.',
   'Camp is June 12 through 16.',
+  'Camp is in June, 12 through 16.',
   'Gas was 2.89 and now 3.19, it hurts.',
   'It was late, 11:20, and the phone rang.',
   'We asked them all, and seven said no.',
@@ -158,6 +159,19 @@ test.each([
     'Philippians 1:6',
   ],
 ])('an aside is soon left behind in %j', (text, expected) => expect(heardIn(text).at(-1)).toBe(expected));
+
+test.each(['\n[%] ', '\n% ', ' (%) ', '\n%\n', '\n[% --> 14:16] '])(
+  'a published transcript’s times, as %j, are no verses',
+  (form) => {
+    const lines = {
+      '0:00': 'Good morning.',
+      '2:05': 'Turn to John chapter 3.',
+      '12:21': 'We begin at verse 16.',
+    };
+    const text = Object.entries(lines).map(([time, words]) => form.replace('%', time) + words);
+    expect(heardIn(text.join(''))).toEqual(['John 3:16']);
+  },
+);
 
 test('last week’s chapter gives way to this week’s', () => {
   expect(heardIn('Last week we did Jonah 1, and today it is chapter 2, verse 1.', 'Now verse 9.')).toEqual([
