@@ -60,7 +60,7 @@ export function IconButton({
   style,
   onPress,
   ...rest
-}: Common & { icon: IconName }): ReactElement {
+}: Common & { icon: IconName; repeats?: boolean }): ReactElement {
   return (
     <Touchable {...rest} onPress={() => onPress()} style={[styles.disc, style]}>
       <Icon name={icon} size="action" tone={tone} />

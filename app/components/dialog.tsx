@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '../constants/layout';
 import { layout, themedSheet } from '../styles';
 import { Button } from './button';
+import { TapShield } from './tapShield';
 import { Text } from './text';
 
 interface DialogProps {
@@ -62,6 +63,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** False for a moment after mounting, so that a button appearing under a finger escapes the rest of a double tap. */
 export function useSettled(): boolean {

@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useIsPageCovered } from '../components/coveringSheets';
+import { TapShield } from '../components/tapShield';
 import { NoticeBar } from '../screens/common/noticeBar';
 import type { Routes } from '../screens/common/routes';
 import { usePreference } from '../store/services';
@@ -52,6 +53,7 @@ export function Shell(): ReactElement {
         </BehindSheets>
         <NoticeBar />
       </PaperProvider>
+      <TapShield />
     </NavigationContainer>
   );
 }

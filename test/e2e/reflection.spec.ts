@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, field, openApp, shown, test } from './support/app';
+import { button, doubleTap, expect, expectAccessible, field, openApp, shown, test } from './support/app';
 
 const homeCard = (page) => page.getByRole('button', { name: /^Today’s reflection/ });
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
@@ -26,7 +26,7 @@ test('check 10: a reflection left at Teaching resumes there, and only Prayer off
   await homeCard(page).click();
   await expect(shown(page, 'In the beginning, God created').last()).toBeVisible();
   await expect(button(page, 'Complete day')).toBeHidden();
-  await button(page, 'Next').click();
+  await doubleTap(button(page, 'Next'), () => expect(button(page, 'Previous step')).toBeVisible());
   await button(page, 'Back').click();
   await expect(homeCard(page)).toContainText('Step 2 of 3: Teaching');
 
@@ -73,6 +73,10 @@ test('check 11: with days 1, 2 and 4 completed, the streak on day 4 is 1', async
   await expect(page.getByRole('heading', { name: 'Psalm 8:3–6' })).toBeVisible();
   await expect(field(page, 'Journal (optional)')).toHaveValue('Tiny and treasured');
   await expectAccessible(page);
+
+  await button(page, 'Back').click();
+  await doubleTap(button(page, 'Previous month'), () => expect(shown(page, 'May 2027')).toBeVisible());
+  await expect(shown(page, 'April 2027')).toBeVisible();
 });
 
 test('left open past midnight, Home moves on to the new day and keeps the streak', async ({ page }) => {

@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
 import { writeSampleBackup } from '../../dev/sample/sampleBackup';
 import { FILE_STORE_BEHAVIOR } from '../support/fileStoreContract';
-import { button, expect, expectAccessible, openApp, shown, tab, test } from './support/app';
+import { button, doubleTap, expect, expectAccessible, openApp, shown, tab, test } from './support/app';
 
 async function restore(page, file) {
   const choosing = page.waitForEvent('filechooser');
@@ -50,7 +50,9 @@ test('changing phones: back up, delete all local data, restore', async ({ page }
   await button(page, 'Storage').click();
   await expect(button(page, /^Remove the audio of/)).toHaveCount(3);
   await expectAccessible(page);
-  await button(page, 'Remove the audio of The father runs').click();
+  await doubleTap(button(page, 'Remove the audio of The father runs'), () =>
+    expect(button(page, 'Remove audio')).toBeVisible(),
+  );
   await button(page, 'Remove audio').click();
   await expect(button(page, /^Remove the audio of/)).toHaveCount(2);
 

@@ -51,6 +51,7 @@ function Edge({ label, edge, range, noteId, durationSec, onChange }: EdgeProps):
       <View style={layout.row}>
         <IconButton
           label={`${label} ${NUDGE_SEC} seconds earlier`}
+          repeats
           icon="remove-circle-outline"
           onPress={() => onMove(atSec - NUDGE_SEC)}
         />
@@ -74,6 +75,7 @@ function Edge({ label, edge, range, noteId, durationSec, onChange }: EdgeProps):
         />
         <IconButton
           label={`${label} ${NUDGE_SEC} seconds later`}
+          repeats
           icon="add-circle-outline"
           onPress={() => onMove(atSec + NUDGE_SEC)}
         />

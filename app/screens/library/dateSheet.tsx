@@ -59,13 +59,25 @@ export function DateSheet({ value, onChange, openAt, ...sheet }: Props): ReactEl
     <Sheet visible {...sheet}>
       <View style={[styles.calendar, useMonthFrame()]}>
         <View style={styles.header}>
-          <IconButton icon="play-back-outline" tone="hint" label="Previous year" onPress={() => turn(-12)} />
-          <IconButton icon="chevron-back" label="Previous month" onPress={() => turn(-1)} />
+          <IconButton
+            icon="play-back-outline"
+            tone="hint"
+            label="Previous year"
+            repeats
+            onPress={() => turn(-12)}
+          />
+          <IconButton icon="chevron-back" label="Previous month" repeats onPress={() => turn(-1)} />
           <Text variant="label" aria-live="polite" centered style={layout.fill}>
             {format(month, 'MMMM yyyy')}
           </Text>
-          <IconButton icon="chevron-forward" label="Next month" onPress={() => turn(1)} />
-          <IconButton icon="play-forward-outline" tone="hint" label="Next year" onPress={() => turn(12)} />
+          <IconButton icon="chevron-forward" label="Next month" repeats onPress={() => turn(1)} />
+          <IconButton
+            icon="play-forward-outline"
+            tone="hint"
+            label="Next year"
+            repeats
+            onPress={() => turn(12)}
+          />
         </View>
         <MonthGrid month={format(month, 'yyyy-MM')}>
           {(date, number) => <Day date={date} number={number} value={value} onChange={choose} />}

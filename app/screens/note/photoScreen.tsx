@@ -104,6 +104,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
         <View style={[layout.row, styles.controls]}>
           <IconButton
             label="Previous photo"
+            repeats
             icon="chevron-back"
             disabled={index === 0}
             onPress={() => turn(-1)}
@@ -113,6 +114,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<'Photo'>): ReactE
           )}
           <IconButton
             label="Next photo"
+            repeats
             icon="chevron-forward"
             disabled={!photos[index + 1]}
             onPress={() => turn(1)}

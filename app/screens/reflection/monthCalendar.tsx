@@ -25,13 +25,14 @@ export function MonthCalendar({ month, onTurn, ...days }: Props): ReactElement {
   return (
     <Card style={[styles.card, useMonthFrame()]}>
       <View style={[layout.row, styles.header]}>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => turn(-1)} />
+        <IconButton icon="chevron-back" label="Previous month" repeats onPress={() => turn(-1)} />
         <Text variant="subtitle" role="heading" centered style={layout.fill}>
           {monthName(month)}
         </Text>
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          repeats
           disabled={month >= monthOf(days.today)}
           onPress={() => turn(1)}
         />

@@ -37,6 +37,18 @@ export async function openApp(page) {
   await expect(page.locator('html[data-bundled-loaded]')).toBeAttached();
 }
 
+/** Two taps on one spot, the second once `between` holds. The page's clock stands still, so they count as quick. */
+export async function doubleTap(control, between) {
+  const page = control.page();
+  await control.hover();
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  for (const then of [between, () => page.clock.resume()]) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await then();
+  }
+}
+
 const CONTROLS =
   'button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider]';
 

@@ -49,6 +49,7 @@ export function PageTurners({ passage, tuckedAway, onGoTo }: Props): ReactElemen
           {next && (
             <IconButton
               label={`${name} chapter: ${formatChapter(next.book, next.chapter)}`}
+              repeats
               icon={icon}
               onPress={() => onGoTo(next)}
               style={styles.disc}

@@ -52,6 +52,7 @@ function SkipButton({ noteId, back }: { noteId: string; back?: boolean }): React
   return (
     <Touchable
       label={`${back ? 'Rewind' : 'Forward'} ${SKIP_SEC} seconds`}
+      repeats
       onPress={() => playback.skip(noteId, back ? -SKIP_SEC : SKIP_SEC)}
       style={styles.centered}
     >
