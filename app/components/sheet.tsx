@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -88,11 +88,10 @@ function OpenSheet({ title, onDismiss, withoutScrim, onHeight, children }: Sheet
   );
 }
 
-/** As tall as its content, scrolling past the screen's height. Typing belongs in a dialog, not here. */
-export function Sheet(props: SheetProps): ReactElement | null {
-  // A portal draws outside the screen, where there would be no stack to push on.
+/** A portal draws outside the screen, where it would have no stack to push on, and would stay over the next screen. */
+function OverItsScreen(props: SheetProps): ReactElement | null {
   const navigation = use(NavigationContext);
-  return props.visible ? (
+  return useIsFocused() ? (
     <Portal>
       <NavigationContext value={navigation}>
         <OpenSheet {...props} />
@@ -100,6 +99,10 @@ export function Sheet(props: SheetProps): ReactElement | null {
     </Portal>
   ) : null;
 }
+
+/** As tall as its content, scrolling past the screen's height. Typing belongs in a dialog, not here. */
+export const Sheet = (props: SheetProps): ReactElement | null =>
+  props.visible ? <OverItsScreen {...props} /> : null;
 
 const useSheet = themedSheet((palette) => ({
   sheet: {

@@ -164,6 +164,10 @@ test('a long note folds while recording, and is whole after Stop', async ({ page
   await expect(field(page, 'Your notes')).not.toHaveValue(/Point 0 /);
   await expect(page.getByRole('timer')).not.toHaveText(/^0:0[01]$/);
   await page.keyboard.type('Amen');
+
+  await button(page, 'Romans 8:28').click();
+  await button(page, 'Read Romans 8:28').click();
+  await button(page, 'Recording. Back to the recording').click();
   await button(page, 'Stop').click();
   await button(page, 'Edit notes').click();
   await expect(field(page, 'Your notes')).toHaveValue(`${notes}Rom 8:28\nAmen`);

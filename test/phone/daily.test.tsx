@@ -35,6 +35,17 @@ test('the reminder opens the reflection, and past midnight its button names the 
   expect(await screen.findByDisplayValue('Still awake')).toBeOnTheScreen();
 });
 
+test('a menu that was left open does not cover the reflection that the reminder opens', async () => {
+  const { notifier } = await renderApp();
+  await press('Bible');
+  await press('Translation: WEB');
+  expect(await screen.findByLabelText('King James Version')).toBeOnTheScreen();
+
+  await act(async () => notifier.tap());
+  expect(await screen.findByLabelText('Next')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('King James Version')).toBeNull();
+});
+
 test('a double tap on Good while the database is busy is one review, and can be undone', async () => {
   const services = await launchServices();
   const { library, clock } = services;

@@ -60,6 +60,8 @@ export const ReferenceChips = memo(function ReferenceChips({ noteId, text, earli
   const styles = useSheet();
   const inFront = useIsFocused();
   const [opened, setOpened] = useState<PassageRef | null>(null);
+  // Coming back from the reader, the sheet would otherwise be over Mark and Stop.
+  if (opened && !inFront) setOpened(null);
   const typed = [...usePassagesIn(earlier), ...usePassagesIn(text)];
   const photographed = usePassagesIn((usePhotos(noteId).data ?? []).map((photo) => photo.text).join('\n\n'));
   const passages = uniqBy([...photographed, ...typed].reverse(), packRef);
@@ -80,7 +82,7 @@ export const ReferenceChips = memo(function ReferenceChips({ noteId, text, earli
         contentContainerStyle={[layout.row, layout.gutter]}
       />
       {opened && (
-        <Sheet visible={inFront} title="In your notes" onDismiss={() => setOpened(null)}>
+        <Sheet visible title="In your notes" onDismiss={() => setOpened(null)}>
           <PassageCard passage={opened} />
         </Sheet>
       )}

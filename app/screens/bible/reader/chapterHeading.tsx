@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { plural } from '../../../../core/plural';
@@ -20,7 +19,6 @@ interface Props {
 
 export function ChapterHeading({ book, chapter, mentions }: Props): ReactElement {
   const [listing, setListing] = useState(false);
-  const inFront = useIsFocused();
   const title = formatChapter(book, chapter);
   const sermons = sermonsTouching(mentions, wholeChapter(book, chapter));
   return (
@@ -40,7 +38,7 @@ export function ChapterHeading({ book, chapter, mentions }: Props): ReactElement
           onPress={() => setListing(true)}
         />
       )}
-      <Sheet visible={listing && inFront} title={`Sermons on ${title}`} onDismiss={() => setListing(false)}>
+      <Sheet visible={listing} title={`Sermons on ${title}`} onDismiss={() => setListing(false)}>
         <SermonList sermons={sermons} />
       </Sheet>
     </View>

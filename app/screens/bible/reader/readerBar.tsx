@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shortName } from '../../../../core/scripture/divisions';
@@ -25,7 +24,6 @@ const WIDTHS = { letter: 9.5, otherControls: 215 };
 
 export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
   const router = useRouter();
-  const inFront = useIsFocused();
   const [sheet, setSheet] = useState<'chapter' | 'appearance' | null>(null);
   const close = (): void => setSheet(null);
   const title = formatChapter(passage.book, passage.chapter);
@@ -53,7 +51,7 @@ export function ReaderBar({ passage, onGoTo }: Props): ReactElement {
       <TranslationButton />
       <IconButton label="Text size and paper" icon="text-outline" onPress={() => setSheet('appearance')} />
       {sheet === 'chapter' && <ChapterChooser current={passage} onPick={onGoTo} onDismiss={close} />}
-      <AppearanceSheet visible={sheet === 'appearance' && inFront} onDismiss={close} />
+      <AppearanceSheet visible={sheet === 'appearance'} onDismiss={close} />
     </View>
   );
 }
