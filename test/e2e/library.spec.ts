@@ -173,6 +173,15 @@ test('notes are found by speaker, date, reference and a word in a transcript', a
   await shown(page, 'Transcript at 25:00').click();
   await expect(tab(page, 'Transcript')).toHaveAttribute('aria-selected', 'true');
   await expect(shown(page, /^My grandfather kept a lighthouse\.$/)).toBeInViewport();
+
+  await shown(page, /^My grandfather kept a lighthouse\.$/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(shown(page, 'Sentence 199.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await tab(page, 'Summary').click();
+  await tab(page, 'Transcript').click();
+  await expect(shown(page, 'Sentence 196.')).toBeInViewport();
 });
 
 test('a long Library keeps its place while a note is open', async ({ page }) => {

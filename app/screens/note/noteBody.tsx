@@ -10,6 +10,7 @@ import { JobPanel } from '../ai/jobPanel';
 import { RecordingRemarks } from '../record/recordingRemarks';
 import { TabContent } from './organized/tabContent';
 import { type NoteTab, tabsOf } from './organized/tabs';
+import type { PlaceRef } from './organized/useFollowing';
 import { NoteHead } from './noteHead';
 import { OwnNotes } from './ownNotes';
 import { PlayerBar } from './player/playerBar';
@@ -36,6 +37,7 @@ export const NoteBody = memo(function NoteBody(props: Props) {
   const [chosen, setChosen] = useState<NoteTab>(atMoment ? 'Transcript' : 'Summary');
   const tab = tabs.includes(chosen) ? chosen : tabs[0];
   const scroller = useRef<ScrollView>(null);
+  const placeRef: PlaceRef = useRef(null);
   const { scrollEvents, onHeadLayout, onTabsLayout, roomUnderTabs, raiseTabs } = useTabScroll(
     scroller,
     atMoment,
@@ -94,7 +96,11 @@ export const NoteBody = memo(function NoteBody(props: Props) {
             aria-label={tab}
             style={{ [tab === 'Transcript' ? 'height' : 'minHeight']: roomUnderTabs }}
           >
-            <TabContent {...{ tab, note, result, correcting, playFrom, openedAtSec }} onReadOn={raiseTabs}>
+            <TabContent
+              {...{ tab, note, result, correcting, playFrom, openedAtSec }}
+              placeRef={placeRef}
+              onReadOn={raiseTabs}
+            >
               {!correcting && tab !== 'Flashcards' && (
                 <Button kind="text" icon="pencil-outline" label="Correct" onPress={() => onCorrect(true)} />
               )}

@@ -12,7 +12,7 @@ import { useServices } from '../../../store/services';
 import { layout } from '../../../styles';
 import type { PlayFrom } from '../timedRow';
 import { TranscriptLine } from './transcriptLine';
-import { useFollowing } from './useFollowing';
+import { type PlaceRef, useFollowing } from './useFollowing';
 
 export interface TranscriptProps {
   note: Note;
@@ -20,6 +20,8 @@ export interface TranscriptProps {
   playFrom?: PlayFrom;
   /** The moment that the note was opened at, shown even when its audio is gone. */
   openedAtSec?: number;
+  /** Where the reader was, kept while another tab is shown. */
+  placeRef: PlaceRef;
   /** The reader is scrolling further into it. */
   onReadOn: () => void;
 }
@@ -28,7 +30,7 @@ export interface TranscriptProps {
 export function TranscriptTab(
   props: TranscriptProps & { header: ReactElement; footer: ReactElement },
 ): ReactElement {
-  const { note, result, playFrom, openedAtSec, onReadOn, header, footer } = props;
+  const { note, result, playFrom, openedAtSec, placeRef, onReadOn, header, footer } = props;
   const { playback } = useServices();
   const photos = usePhotos(note.id).data;
   const marks = useAudioMarks(note.id).data;
@@ -41,7 +43,7 @@ export function TranscriptTab(
   );
   const playing = useIsPlaying(note.id);
   const list = useRef<FlashListRef<TranscriptRow>>(null);
-  const { listEvents, strayed, rejoin } = useFollowing(list, current);
+  const { listEvents, strayed, rejoin } = useFollowing(list, current, placeRef);
 
   return (
     <View style={layout.fill}>

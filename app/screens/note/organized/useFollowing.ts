@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useCallback, useEffect, useRef, useState } from 'react';
+import { type RefObject, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 type ListEvents = Pick<
@@ -14,12 +14,22 @@ interface Following {
   rejoin: () => void;
 }
 
+/** The row at the top of the list, and the one that was current then. */
+export type PlaceRef = RefObject<{ topRow: number; current: number } | null>;
+
 /** Playing on reaches the next words within this many rows, the user's own moments between them counted. */
 const NEXT_WORDS_ROWS = 4;
 const READING_HEIGHT = 0.3;
 
-/** Keeps the `current` row in view. A reader who scrolls away is left there until they come back or seek. */
-export function useFollowing<Row>(listRef: RefObject<FlashListRef<Row> | null>, current: number): Following {
+/**
+ * Keeps the `current` row in view. A reader who scrolls away is left there until they come back or seek.
+ * `placeRef` outlives the list, which reopens there unless the audio has moved meanwhile.
+ */
+export function useFollowing<Row>(
+  listRef: RefObject<FlashListRef<Row> | null>,
+  current: number,
+  placeRef: PlaceRef,
+): Following {
   const still = useReducedMotion();
   const [loaded, setLoaded] = useState(false);
   const [inView, setInView] = useState<(number | null)[]>([]);
@@ -47,11 +57,27 @@ export function useFollowing<Row>(listRef: RefObject<FlashListRef<Row> | null>, 
     if (!playedOn || (current >= startIndex && from <= endIndex)) show(playedOn);
   }, [listRef, loaded, current, show]);
 
+  // A layout effect is cleaned up while the list can still be asked.
+  useLayoutEffect(() => {
+    const list = listRef.current;
+    if (!loaded || !list) return;
+    return () => void (placeRef.current = { topRow: list.getFirstVisibleIndex(), current });
+  }, [listRef, placeRef, loaded, current]);
+
+  function onLoad(): void {
+    const left = placeRef.current;
+    if (left?.current === current) {
+      previous.current = current;
+      if (left.topRow > 0) void listRef.current?.scrollToIndex({ index: left.topRow, animated: false });
+    }
+    setLoaded(true);
+  }
+
   return {
     strayed: current >= 0 && inView.length > 0 && !inView.includes(current),
     rejoin: () => show(false),
     listEvents: {
-      onLoad: () => setLoaded(true),
+      onLoad,
       onViewableItemsChanged: ({ viewableItems }) => setInView(viewableItems.map(({ index }) => index)),
       onScrollBeginDrag: () => void (dragging.current = true),
       onScrollEndDrag: () => void (dragging.current = false),
