@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit/array';
 import { audioPartsOf } from '../../core/notes/note';
 import { awaitsResult } from '../../core/notes/status';
 import { UserError } from '../../core/userError';
@@ -5,6 +6,7 @@ import type { Db } from '../db/db';
 import { markDiscarded } from '../db/discardedFiles';
 import { changeNote, findNote } from '../db/notes';
 import { deleteSegment, listSegments } from '../db/recordings';
+import type { SegmentRow } from '../db/schema';
 import { type AudioNote, databaseSize, listAudioNotes, listPhotoUris } from '../db/storage';
 import type { Context } from './context';
 import { sweepDiscarded } from './sweep';
@@ -18,6 +20,16 @@ export interface StorageUse {
   databaseBytes: number;
 }
 
+/** They hold the same sound as their note's audio, and would bring it back at the next launch. */
+const listTakes = async (db: Db, noteId?: string): Promise<SegmentRow[]> =>
+  (await listSegments(db, noteId)).filter(({ kind }) => kind !== 'damaged');
+
+const soundFilesOf = (note: AudioNote, takes: SegmentRow[]): string[] =>
+  union(
+    audioPartsOf(note).map(({ uri }) => uri),
+    takes.filter(({ noteId }) => noteId === note.id).map(({ path }) => path),
+  );
+
 export async function measureStorage(
   { library, files }: Pick<Context, 'library' | 'files'>,
   db: Db = library.db,
@@ -28,9 +40,10 @@ export async function measureStorage(
     return bytes;
   }
 
+  const takes = await listTakes(db);
   const audio: SizedAudio[] = [];
   for (const note of await listAudioNotes(db)) {
-    audio.push({ ...note, bytes: await sizeOf(audioPartsOf(note).map(({ uri }) => uri)) });
+    audio.push({ ...note, bytes: await sizeOf(soundFilesOf(note, takes)) });
   }
   return {
     audio: audio.sort((a, b) => b.bytes - a.bytes),
@@ -52,10 +65,9 @@ export async function removeAudio(
         'This audio is being processed. Wait for that to finish, or cancel it in the note.',
       );
     }
-    // Its takes hold the same sound, and would bring it back at the next launch.
-    const takes = (await listSegments(tx, noteId)).filter(({ kind }) => kind !== 'damaged');
+    const takes = await listTakes(tx, noteId);
     for (const { id } of takes) await deleteSegment(tx, id);
-    await markDiscarded(tx, [...audioPartsOf(note).map(({ uri }) => uri), ...takes.map(({ path }) => path)]);
+    await markDiscarded(tx, soundFilesOf(note, takes));
     await changeNote(tx, noteId, { audioUri: null, audioParts: null }, context.clock.now());
   });
   await sweepDiscarded(context);

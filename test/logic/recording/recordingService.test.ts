@@ -5,7 +5,7 @@ import { changeNote, findNote } from '../../../app/db/notes';
 import { listRemarks, listSegments } from '../../../app/db/recordings';
 import { notes } from '../../../app/db/schema';
 import { deleteNotes } from '../../../app/workflows/deleteNotes';
-import { removeAudio } from '../../../app/workflows/storage';
+import { measureStorage, removeAudio } from '../../../app/workflows/storage';
 import { payloadIn, payloadOf, toneFrames } from '../../support/adts';
 import { decodedSeconds } from '../../support/audio';
 import { memoryMediaStore } from '../../support/fakes/mediaStore';
@@ -92,6 +92,13 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect((await readNoteRecord(world.app.library.db, noteId)).recordingSegments).toEqual([]);
     await remove(world.app, noteId);
     expect(world.storedFiles()).toEqual([]);
+  });
+
+  test('Storage counts the takes that are spared after Stop', async () => {
+    const { world, recording } = await recordFor(3, { platform });
+    await recording.stop();
+    const [audio, take] = world.storedFiles().map((path) => fs.statSync(join(world.root, path)).size);
+    expect((await measureStorage(world.app)).audio).toMatchObject([{ bytes: audio + take }]);
   });
 
   test('it records mono AAC at 64 kbit/s in the document folder, in a mode that outlasts the lock screen', async () => {
