@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findNoteIds } from '../../app/db/noteSearch';
+import { deleteNotes } from '../../app/workflows/deleteNotes';
 import { indexStaleNotes } from '../../app/workflows/noteIndex/noteIndexer';
 import { renderApp } from '../support/renderApp';
 import { addSermon } from '../support/sermons';
@@ -33,4 +34,17 @@ test('deleting several asks first, and takes no note that a search has hidden', 
   await screen.findByText('No notes match');
   await waitFor(() => expect(screen.queryByText(/selected/)).toBeNull());
   expect(await findNoteIds(db, { text: '' })).toEqual(['Easter']);
+});
+
+test('a note that is deleted while Share is open can no longer be shared', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const services = await launchServices();
+  await addSermon(services.library.db, { id: 'hope', title: 'Hope', result: { summary: 'He comes.' } });
+  await renderApp(services);
+  for (const label of ['Options for Hope', 'Share']) await press(label);
+  await screen.findByLabelText('Share as text');
+
+  await act(() => deleteNotes(services, ['hope']));
+  expect(await screen.findByText('This note has been deleted.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Share as text')).toBeNull();
 });

@@ -16,7 +16,7 @@ import { type DocumentFormat, shareCards, shareDocument } from '../../workflows/
 export type ShareFormat = DocumentFormat | 'anki';
 
 export interface ShareChoices {
-  whole: UseQueryResult<NoteDocument>;
+  whole: Pick<UseQueryResult<NoteDocument>, 'data' | 'error' | 'refetch'>;
   /** What is previewed, and so exactly what is sent. */
   chosen: NoteDocument | undefined;
   format: ShareFormat;
@@ -29,9 +29,11 @@ export interface ShareChoices {
 export function useShareChoices(noteId: string): ShareChoices {
   const services = useServices();
   const [translation] = usePreference('translation');
-  const whole = useLibraryQuery(['noteDocument', noteId, translation], (db) =>
+  const { data, error, refetch } = useLibraryQuery(['noteDocument', noteId, translation], (db) =>
     readNoteDocument(db, services, noteId),
   );
+  // A query keeps its last data through a failure, which here means that the note was deleted.
+  const whole = { data: error ? undefined : data, error, refetch };
   const [format, setFormat] = useState<ShareFormat>('text');
   const [switched, setSwitched] = useState<Partial<Record<SharePart, boolean>>>({});
   const isChosen = (part: SharePart): boolean =>
