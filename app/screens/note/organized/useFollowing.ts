@@ -21,6 +21,9 @@ export type PlaceRef = RefObject<{ topRow: number; current: number } | null>;
 const NEXT_WORDS_ROWS = 4;
 const READING_HEIGHT = 0.3;
 
+/** A row that only touches the top counts as in view, so each return would slip back by one. */
+const PAST_ROW_ABOVE = 2;
+
 /**
  * Keeps the `current` row in view. A reader who scrolls away is left there until they come back or seek.
  * `placeRef` outlives the list, which reopens there unless the audio has moved meanwhile.
@@ -68,7 +71,12 @@ export function useFollowing<Row>(
     const left = placeRef.current;
     if (left?.current === current) {
       previous.current = current;
-      if (left.topRow > 0) void listRef.current?.scrollToIndex({ index: left.topRow, animated: false });
+      if (left.topRow > 0)
+        void listRef.current?.scrollToIndex({
+          index: left.topRow,
+          viewOffset: PAST_ROW_ABOVE,
+          animated: false,
+        });
     }
     setLoaded(true);
   }
