@@ -149,6 +149,10 @@ test('the reader opens at any verse, crosses books, explains gaps and keeps its 
   await expect(verse(page, 176)).toBeInViewport({ ratio: 0.98 });
   await button(page, 'Back').click();
 
+  await read(page, 'Luke 15:20');
+  await expect(verse(page, 21)).toBeInViewport();
+  await button(page, 'Back').click();
+
   await read(page, 'Acts 8:37');
   await expect(verse(page, 37)).toContainText('Not printed here.');
   await button(page, 'Read in the KJV').click();

@@ -52,6 +52,7 @@ export function ChapterText(props: Props): ReactElement {
   const { translation, book, chapter } = verses[0]!;
   const rows = useMemo(() => chapterRows(verses, marginalia), [verses, marginalia]);
   const [firstVerse] = useState(place.topVerse);
+  const [arrived, setArrived] = useState(firstVerse === 1);
   const list = useRef<FlashListRef<ChapterRow>>(null);
   const blank = Math.max(CLOSING_BLANK, sheetHeight);
 
@@ -60,7 +61,14 @@ export function ChapterText(props: Props): ReactElement {
     if (lastSelected && list.current) liftAboveSheet(list.current, lastSelected, sheetHeight);
   }, [lastSelected, sheetHeight]);
 
+  // Not `initialScrollIndex`: with tall rows, that can leave the page blank after its verse.
+  async function goToFirstVerse(): Promise<void> {
+    if (!arrived) await list.current?.scrollToIndex({ index: firstVerse - 1, animated: false });
+    setArrived(true);
+  }
+
   function followScroll({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    setArrived(true);
     const before = place.topVerse();
     const now =
       rows.find(({ number }) => list.current && extentOf(list.current, number).bottom > y + SLIVER)?.number ??
@@ -75,7 +83,7 @@ export function ChapterText(props: Props): ReactElement {
       ref={list}
       data={rows}
       keyExtractor={({ number }) => String(number)}
-      initialScrollIndex={firstVerse > 1 ? firstVerse - 1 : undefined}
+      onLoad={goToFirstVerse}
       renderItem={({ item }) => (
         <VerseBlock
           row={item}
@@ -93,9 +101,13 @@ export function ChapterText(props: Props): ReactElement {
         </Text>
       }
       onScroll={({ nativeEvent }) => followScroll(nativeEvent)}
+      style={arrived ? undefined : styles.onItsWay}
       contentContainerStyle={{ paddingHorizontal: SPACE.md, paddingBottom: blank }}
     />
   );
 }
 
-const styles = StyleSheet.create({ credit: { paddingTop: SPACE.section } });
+const styles = StyleSheet.create({
+  onItsWay: { opacity: 0, pointerEvents: 'none' },
+  credit: { paddingTop: SPACE.section },
+});
