@@ -38,7 +38,9 @@ test('changing phones: back up, delete all local data, restore', async ({ page }
 
   await button(page, 'Back').click();
   await expect(button(page, /^Backup, Last backup/)).toBeVisible();
-  await button(page, 'Delete all local data').click();
+  await doubleTap(button(page, 'Delete all local data'), () =>
+    expect(button(page, 'Delete everything')).toBeVisible(),
+  );
   await button(page, 'Delete everything').click();
   await expect(shown(page, 'No notes yet')).toBeVisible();
 
@@ -50,9 +52,7 @@ test('changing phones: back up, delete all local data, restore', async ({ page }
   await button(page, 'Storage').click();
   await expect(button(page, /^Remove the audio of/)).toHaveCount(3);
   await expectAccessible(page);
-  await doubleTap(button(page, 'Remove the audio of The father runs'), () =>
-    expect(button(page, 'Remove audio')).toBeVisible(),
-  );
+  await button(page, 'Remove the audio of The father runs').click();
   await button(page, 'Remove audio').click();
   await expect(button(page, /^Remove the audio of/)).toHaveCount(2);
 
