@@ -2,7 +2,8 @@ import { type ReactElement, useEffect } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { TARGET } from '../constants/layout';
-import { DOUBLE_TAP_MS } from './useSettled';
+
+const DOUBLE_TAP_MS = 400;
 
 const useLastTap = create<{ left: number; top: number } | null>(() => null);
 

@@ -10,8 +10,7 @@ import { useLocalTime } from '../../store/localTime';
 import { layout, themedSheet } from '../../styles';
 import type { Reflection } from '../../workflows/reflection/currentReflection';
 import { Page } from '../common/page';
-import { CompleteButton } from './completeButton';
-import { dayName } from './dateNames';
+import { dayName, shortDayName } from './dateNames';
 import { JournalField } from './journalField';
 import { PrayerPart, TeachingPart, VersePart } from './planParts';
 import { useReflectionSteps } from './useReflectionSteps';
@@ -36,7 +35,13 @@ export function StepsPage({ reflection }: { reflection: Reflection }): ReactElem
         />
       )}
       {step === 'prayer' ? (
-        <CompleteButton action={complete} creditedDate={creditedDate} />
+        <Button
+          icon="checkmark"
+          label={creditedDate ? `Complete day (${shortDayName(creditedDate)})` : 'Complete day'}
+          busy={complete.busy}
+          onPress={complete.run}
+          style={layout.fill}
+        />
       ) : (
         <Button label="Next" onPress={() => move(1)} style={layout.fill} />
       )}

@@ -6,7 +6,6 @@ import { Button } from '../../components/button';
 import { Figure } from '../../components/figure';
 import { EmptyState } from '../../components/states';
 import { Text } from '../../components/text';
-import { useSettled } from '../../components/useSettled';
 import { SPACE } from '../../constants/layout';
 import type { Flashcard } from '../../db/schema';
 import { useDueSummary } from '../../store/cards';
@@ -30,7 +29,6 @@ interface Props {
 export function TallyPage({ answers, missed, actions, onNextRound }: Props): ReactElement {
   const services = useServices();
   const router = useRouter();
-  const settled = useSettled();
   const { today } = useLocalTime();
   const summary = useDueSummary().data;
   const goOn = useAction(async () => onNextRound(missed.length > 0 ? missed : await dealCards(services, {})));
@@ -43,16 +41,10 @@ export function TallyPage({ answers, missed, actions, onNextRound }: Props): Rea
       {canGoOn && (
         <Button
           label={missed.length > 0 ? `Try ${plural(missed.length, 'card')} again` : 'Review more'}
-          disabled={!settled}
           onPress={goOn.run}
         />
       )}
-      <Button
-        kind={canGoOn ? 'outlined' : 'filled'}
-        label="Done"
-        disabled={!settled}
-        onPress={() => router.goBack()}
-      />
+      <Button kind={canGoOn ? 'outlined' : 'filled'} label="Done" onPress={() => router.goBack()} />
     </>
   );
 
