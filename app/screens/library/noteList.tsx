@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import type { FoundNote } from '../../db/noteSearch';
@@ -10,6 +10,35 @@ import { describeExcerpt, NoteExcerpt } from './noteExcerpt';
 import { NoteMenu } from './noteMenu';
 import { NoteCard } from './noteRow';
 import type { NoteSelection } from './useNoteSelection';
+
+interface RowProps {
+  note: FoundNote;
+  /** Undefined unless notes are being selected. */
+  checked: boolean | undefined;
+  onToggle: (id: string) => void;
+  onMenu: (id: string) => void;
+}
+
+/** Memoized, since each key typed in the search field draws the list again. */
+const ListedNote = memo(function ListedNote({ note, checked, onToggle, onMenu }: RowProps) {
+  const router = useRouter();
+  const { id, excerpt } = note;
+  const open = (): void => router.navigate('Note', { noteId: id, atSec: excerpt?.atSec ?? undefined });
+  return (
+    <View testID="listed-note" style={[layout.gutter, styles.item]}>
+      <NoteCard
+        note={note}
+        checked={checked}
+        detail={excerpt ? describeExcerpt(excerpt) : undefined}
+        onPress={() => (checked === undefined ? open() : onToggle(id))}
+        onLongPress={() => onToggle(id)}
+        onMenu={() => onMenu(id)}
+      >
+        {excerpt && <NoteExcerpt excerpt={excerpt} />}
+      </NoteCard>
+    </View>
+  );
+});
 
 interface Props {
   notes: FoundNote[];
@@ -23,14 +52,10 @@ interface Props {
 }
 
 export function NoteList({ notes, listing, selection, empty, onEndReached, children }: Props): ReactElement {
-  const router = useRouter();
   const list = useRef<FlashListRef<FoundNote>>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [listing]);
-
-  const open = ({ id, excerpt }: FoundNote): void =>
-    router.navigate('Note', { noteId: id, atSec: excerpt?.atSec ?? undefined });
 
   return (
     <>
@@ -38,19 +63,13 @@ export function NoteList({ notes, listing, selection, empty, onEndReached, child
         ref={list}
         data={notes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item: note }) => (
-          <View testID="listed-note" style={[layout.gutter, styles.item]}>
-            <NoteCard
-              note={note}
-              checked={selection.ids?.includes(note.id)}
-              detail={note.excerpt ? describeExcerpt(note.excerpt) : undefined}
-              onPress={() => (selection.ids ? selection.toggle(note.id) : open(note))}
-              onLongPress={() => selection.toggle(note.id)}
-              onMenu={() => setMenuFor(note.id)}
-            >
-              {note.excerpt && <NoteExcerpt excerpt={note.excerpt} />}
-            </NoteCard>
-          </View>
+        renderItem={({ item }) => (
+          <ListedNote
+            note={item}
+            checked={selection.ids?.includes(item.id)}
+            onToggle={selection.toggle}
+            onMenu={setMenuFor}
+          />
         )}
         ListHeaderComponent={<View style={[layout.gutter, styles.header]}>{children}</View>}
         ListEmptyComponent={<View style={styles.empty}>{empty}</View>}

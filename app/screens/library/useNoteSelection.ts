@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { xor } from 'es-toolkit/array';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useAndroidBack } from '../../components/useAndroidBack';
 
 export interface NoteSelection {
@@ -15,5 +15,6 @@ export function useNoteSelection(): NoteSelection {
   const [ids, set] = useState<string[] | null>(null);
   const end = (): void => set(null);
   useAndroidBack(end, useIsFocused() && ids !== null);
-  return { ids, set, end, toggle: (id) => set((selected) => xor(selected ?? [], [id])) };
+  const toggle = useCallback((id: string) => set((selected) => xor(selected ?? [], [id])), []);
+  return { ids, set, end, toggle };
 }
