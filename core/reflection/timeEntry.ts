@@ -1,19 +1,19 @@
 import { z } from 'zod';
+import { numberIn } from '../typedNumber';
 
 export const DAY_HALVES = ['AM', 'PM'] as const;
 
-const numberUpTo = (most: number, problem: string, whenEmpty?: string): z.ZodType<number, string> =>
+const numberUpTo = (most: number, problem: string, whenEmpty = NaN): z.ZodType<number, string> =>
   z
     .string()
-    .transform((typed) => typed.normalize('NFKC').trim() || whenEmpty || '')
-    .refine((digits) => /^\d+$/.test(digits) && Number(digits) <= most, problem)
-    .transform(Number);
+    .transform((typed) => numberIn(typed) ?? whenEmpty)
+    .refine((number) => number <= most, problem);
 
 /** A time as it stands in a form's fields. An hour that only a 24-hour clock has means the same in either half. */
 export const timeEntrySchema = z
   .object({
     hour: numberUpTo(23, 'Enter an hour of the day.'),
-    minute: numberUpTo(59, 'Enter a minute from 0 to 59.', '0'),
+    minute: numberUpTo(59, 'Enter a minute from 0 to 59.', 0),
     /** Null on a 24-hour clock. */
     half: z.enum(DAY_HALVES).nullable(),
   })

@@ -1,3 +1,4 @@
+import { numberIn } from '../typedNumber';
 import type { BookCode } from './books';
 import { entryProblem, type PassageRef, type RefProblem } from './passageRef';
 
@@ -15,12 +16,6 @@ export const entryOf = (ref: PassageRef | undefined): PassageEntry => ({
   verseStart: String(ref?.verseStart ?? ''),
   verseEnd: String(ref?.verseEnd ?? ''),
 });
-
-function numberIn(field: string): number | undefined {
-  const typed = field.normalize('NFKC').trim();
-  if (typed === '') return undefined;
-  return /^\d+$/.test(typed) ? Number(typed) : NaN;
-}
 
 /** The passage, or what is wrong with the fields filled so far, or neither. An empty last verse means one verse. */
 export function readEntry(entry: PassageEntry): { passage?: PassageRef; problem?: RefProblem } {
