@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { type BookCode, chapterCount } from '../../../core/scripture/books';
 import { formatChapter, type PassageRef, wholeChapter } from '../../../core/scripture/passageRef';
 import { Text } from '../../components/text';
-import { TileGrid } from '../../components/tileGrid';
 import { Touchable } from '../../components/touchable';
 import { RADIUS } from '../../constants/layout';
 import { themedSheet } from '../../styles';
+import { TileGrid } from './tileGrid';
 
 interface Props {
   book: BookCode;

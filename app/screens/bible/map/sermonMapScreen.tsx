@@ -4,12 +4,12 @@ import { DIVISIONS } from '../../../../core/scripture/divisions';
 import { Card } from '../../../components/card';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
-import { TileGrid } from '../../../components/tileGrid';
 import { noteCountsByBook } from '../../../db/noteReferences';
 import { useLibraryQuery } from '../../../store/queries';
 import { Loaded } from '../../common/loaded';
 import { Page } from '../../common/page';
 import { useRouter } from '../../common/routes';
+import { TileGrid } from '../tileGrid';
 import { Bookshelf } from './bookshelf';
 import { BookTile } from './bookTile';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_WIDTH, SPACE } from '../constants/layout';
+import { CONTENT_WIDTH, SPACE } from '../../constants/layout';
 
 interface Props<T> {
   items: readonly T[];
