@@ -6,6 +6,8 @@ import { createAudioCutter } from '../../../app/adapters/audioCutter';
 import { createMediaStore } from '../../../app/adapters/mediaStore';
 import { createRecorder } from '../../../app/adapters/recorder';
 import { openLibrary } from '../../../app/db/library';
+import { findNote } from '../../../app/db/notes';
+import { listRemarks } from '../../../app/db/recordings';
 import { createNotices } from '../../../app/workflows/notices';
 import { createRecordingService } from '../../../app/workflows/recording/recordingService';
 import { sweepDiscarded, sweepTemporary } from '../../../app/workflows/sweep';
@@ -119,4 +121,24 @@ export function recordingPhone(platform, settings = {}) {
     },
   };
   return world;
+}
+
+/** A phone that has been recording for that long. */
+export async function recordFor(seconds, { platform = 'android', ports = {}, ...settings } = {}) {
+  const world = recordingPhone(platform, settings);
+  const { recording } = await world.launch(ports);
+  await recording.start();
+  const { noteId } = recording.store.getState();
+  await world.pass(seconds);
+  const note = () => findNote(world.app.library.db, noteId);
+  return {
+    world,
+    recording,
+    noteId,
+    note,
+    state: recording.store.getState,
+    notice: () => world.app.notices.store.getState().current?.message,
+    remarks: () => listRemarks(world.app.library.db, noteId),
+    audioFile: async () => join(world.root, (await note()).audioUri),
+  };
 }

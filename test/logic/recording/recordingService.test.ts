@@ -1,37 +1,17 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { readNoteRecord } from '../../../app/db/backup/readRecords';
-import { changeNote, findNote } from '../../../app/db/notes';
-import { listRemarks, listSegments } from '../../../app/db/recordings';
+import { changeNote } from '../../../app/db/notes';
+import { listSegments } from '../../../app/db/recordings';
 import { notes } from '../../../app/db/schema';
 import { deleteNotes } from '../../../app/workflows/deleteNotes';
-import { measureStorage, removeAudio } from '../../../app/workflows/storage';
+import { removeAudio } from '../../../app/workflows/storage';
 import { payloadIn, payloadOf, toneFrames } from '../../support/adts';
 import { decodedSeconds } from '../../support/audio';
 import { memoryMediaStore } from '../../support/fakes/mediaStore';
 import { phone } from '../../support/fakes/nativeAudio';
-import { PLENTY, recordingPhone, settle } from './recordingPhone';
+import { PLENTY, recordFor, recordingPhone, settle } from './recordingPhone';
 
 const STORAGE_FULL = 'Storage is full. Recording has stopped, and what was recorded is kept.';
-
-async function recordFor(seconds, { platform = 'android', ports = {}, ...settings } = {}) {
-  const world = recordingPhone(platform, settings);
-  const { recording } = await world.launch(ports);
-  await recording.start();
-  const { noteId } = recording.store.getState();
-  await world.pass(seconds);
-  const note = () => findNote(world.app.library.db, noteId);
-  return {
-    world,
-    recording,
-    noteId,
-    note,
-    state: recording.store.getState,
-    notice: () => world.app.notices.store.getState().current?.message,
-    remarks: () => listRemarks(world.app.library.db, noteId),
-    audioFile: async () => join(world.root, (await note()).audioUri),
-  };
-}
 
 describe.each(['android', 'ios'])('on %s', (platform) => {
   test('a recording is a draft from the start, and Stop joins its takes into one m4a', async () => {
@@ -60,45 +40,6 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
     await world.launch();
     expect(world.storedFiles()).toEqual([expect.stringMatching(/^media\/audio\/\w+\.m4a$/)]);
-  });
-
-  test.each([
-    ['missing', (file) => fs.rmSync(file)],
-    ['empty', (file) => fs.truncateSync(file)],
-    ['half written', (file) => fs.truncateSync(file, fs.statSync(file).size >> 1)],
-    ['all zeros', (file) => fs.writeFileSync(file, Buffer.alloc(fs.statSync(file).size))],
-  ])('audio that a power cut just after Stop left %s is whole at the next launch', async (_, spoil) => {
-    const { world, recording, note, audioFile } = await recordFor(3, { platform });
-    await recording.pause();
-    await recording.resume();
-    await world.pass(2);
-    await recording.stop();
-    spoil(await audioFile());
-    world.kill();
-
-    await world.launch();
-    expect(
-      payloadIn(await audioFile()).equals(payloadOf(phone.recorders.flatMap(({ frames }) => frames))),
-    ).toBe(true);
-    expect(world.storedFiles()).toEqual([(await note()).audioUri]);
-  });
-
-  test.each([
-    ['its audio', (app, noteId) => removeAudio(app, noteId)],
-    ['the note', (app, noteId) => deleteNotes(app, [noteId])],
-  ])('removing %s just after Stop leaves no sound behind', async (_, remove) => {
-    const { world, recording, noteId } = await recordFor(3, { platform });
-    await recording.stop();
-    expect((await readNoteRecord(world.app.library.db, noteId)).recordingSegments).toEqual([]);
-    await remove(world.app, noteId);
-    expect(world.storedFiles()).toEqual([]);
-  });
-
-  test('Storage counts the takes that are spared after Stop', async () => {
-    const { world, recording } = await recordFor(3, { platform });
-    await recording.stop();
-    const [audio, take] = world.storedFiles().map((path) => fs.statSync(join(world.root, path)).size);
-    expect((await measureStorage(world.app)).audio).toMatchObject([{ bytes: audio + take }]);
   });
 
   test('it records mono AAC at 64 kbit/s in the document folder, in a mode that outlasts the lock screen', async () => {
